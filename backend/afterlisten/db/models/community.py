@@ -1,0 +1,1 @@
+"""Activity entries and reports."""

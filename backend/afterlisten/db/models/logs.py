@@ -1,0 +1,82 @@
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Integer,
+    Numeric,
+    UniqueConstraint,
+    column,
+    false,
+    table,
+    text,
+)
+from sqlalchemy.orm import Mapped, mapped_column
+
+from afterlisten.db.models.base import Base, CurrentTimestamp, GeneratedId
+
+
+class Log(Base):
+    __tablename__ = "logs"
+    __table_args__ = (
+        UniqueConstraint("user_id", "episode_id"),
+        CheckConstraint("rating BETWEEN 1 AND 10 AND mod(rating, 0.5) = 0", name="rating_step"),
+        CheckConstraint(r"char_length(review) <= 500 AND review ~ '\S'", name="review_length"),
+        CheckConstraint("review IS NOT NULL OR NOT spoiler", name="spoiler_needs_review"),
+        Index(
+            "ix_logs_feed",
+            "user_id",
+            "posted_at",
+            "id",
+            postgresql_where=text("posted_at IS NOT NULL"),
+        ),
+    )
+
+    id: Mapped[GeneratedId]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
+    episode_id: Mapped[int] = mapped_column(BigInteger, ForeignKey("episodes.id"))
+    listened_on: Mapped[date]
+    rating: Mapped[Decimal | None] = mapped_column(Numeric(3, 1))
+    review: Mapped[str | None]
+    favorite: Mapped[bool] = mapped_column(server_default=false())
+    spoiler: Mapped[bool] = mapped_column(server_default=false())
+    created_at: Mapped[CurrentTimestamp]
+    updated_at: Mapped[CurrentTimestamp]
+    # The feed's sort key. Null for an imported log until its owner rates or reviews it.
+    posted_at: Mapped[datetime | None]
+
+
+class EpisodeRatingBucket(Base):
+    """The number of logs per episode and rating. Only the triggers on `logs` write it."""
+
+    __tablename__ = "episode_rating_buckets"
+
+    episode_id: Mapped[int] = mapped_column(BigInteger, ForeignKey("episodes.id"), primary_key=True)
+    rating: Mapped[Decimal] = mapped_column(Numeric(3, 1), primary_key=True)
+    rating_count: Mapped[int]
+
+
+class ListenLaterItem(Base):
+    __tablename__ = "listen_later_items"
+    __table_args__ = (Index(None, "user_id", "created_at", "episode_id"),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profiles.id", ondelete="CASCADE"), primary_key=True
+    )
+    episode_id: Mapped[int] = mapped_column(BigInteger, ForeignKey("episodes.id"), primary_key=True)
+    created_at: Mapped[CurrentTimestamp]
+
+
+# A view with one row per episode. avg_rating is not rounded, and is null without ratings.
+episode_rating_summary = table(
+    "episode_rating_summary",
+    column("episode_id", BigInteger),
+    column("avg_rating", Numeric),
+    column("rating_count", Integer),
+    column("buckets", ARRAY(Integer)),
+)

@@ -1,0 +1,126 @@
+"""SQL expressions that build the API's shared response objects as JSON.
+
+Each one is a scalar subquery on a primary key. A list query therefore only selects, sorts and
+limits ids, and PostgreSQL builds objects for the returned rows alone.
+"""
+
+from typing import Any
+
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    SQLColumnExpression,
+    exists,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.orm import aliased
+
+from afterlisten.db.functions import VIEWER_ID
+from afterlisten.db.models.accounts import Profile
+from afterlisten.db.models.catalog import Episode, Podcast
+from afterlisten.db.models.logs import ListenLaterItem, Log
+from afterlisten.db.models.social import Follow, Like
+
+Expression = SQLColumnExpression[Any]
+
+
+def build_json_object(**fields: Expression) -> ColumnElement[Any]:
+    arguments: list[Expression] = []
+    for name, expression in fields.items():
+        arguments += [literal_column(f"'{name}'"), expression]
+    return func.json_build_object(*arguments, type_=JSON())
+
+
+def is_following(follower_id: Expression, followee_id: Expression) -> ColumnElement[bool]:
+    follow = aliased(Follow)
+    return (
+        exists()
+        .where(follow.follower_id == follower_id, follow.followee_id == followee_id)
+        .correlate_except(follow)
+    )
+
+
+def get_user_summary_fields(profile: type[Profile]) -> dict[str, Expression]:
+    return {"id": profile.id, "handle": profile.handle, "display_name": profile.display_name}
+
+
+def select_user_summary(user_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
+    profile = aliased(Profile)
+    user = build_json_object(**get_user_summary_fields(profile), **extra_fields)
+    return select(user).where(profile.id == user_id).correlate_except(profile).scalar_subquery()
+
+
+def select_user_list_item(user_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
+    return select_user_summary(
+        user_id, is_followed=is_following(VIEWER_ID, user_id), **extra_fields
+    )
+
+
+def get_log_record_fields(log: type[Log]) -> dict[str, Expression]:
+    return {
+        "id": log.id,
+        "user_id": log.user_id,
+        "episode_id": log.episode_id,
+        "listened_on": log.listened_on,
+        "rating": log.rating,
+        "review": log.review,
+        "favorite": log.favorite,
+        "spoiler": log.spoiler,
+        "created_at": log.created_at,
+        "updated_at": log.updated_at,
+        "posted_at": log.posted_at,
+    }
+
+
+def select_episode_list_item(
+    episode_id: Expression, **extra_fields: Expression
+) -> ColumnElement[Any]:
+    episode, podcast = aliased(Episode), aliased(Podcast)
+    viewer_log = (
+        select(build_json_object(**get_log_record_fields(Log)))
+        .where(Log.user_id == VIEWER_ID, Log.episode_id == episode.id)
+        .correlate_except(Log)
+    )
+    is_in_listen_later = (
+        exists()
+        .where(ListenLaterItem.user_id == VIEWER_ID, ListenLaterItem.episode_id == episode.id)
+        .correlate_except(ListenLaterItem)
+    )
+    item = build_json_object(
+        id=episode.id,
+        podcast_id=episode.podcast_id,
+        title=episode.title,
+        published_at=episode.published_at,
+        duration_sec=episode.duration_sec,
+        image_url=episode.image_url,
+        podcast_title=podcast.title,
+        podcast_image_url=podcast.image_url,
+        viewer_log=viewer_log.scalar_subquery(),
+        is_in_listen_later=is_in_listen_later,
+        **extra_fields,
+    )
+    return (
+        select(item)
+        .where(episode.id == episode_id, podcast.id == episode.podcast_id)
+        .correlate_except(episode, podcast)
+        .scalar_subquery()
+    )
+
+
+def select_log_entry(log_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
+    log = aliased(Log)
+    like_count = select(func.count()).where(Like.log_id == log.id).correlate_except(Like)
+    is_liked = (
+        exists().where(Like.log_id == log.id, Like.user_id == VIEWER_ID).correlate_except(Like)
+    )
+    entry = build_json_object(
+        **get_log_record_fields(log),
+        user=select_user_summary(log.user_id),
+        episode=select_episode_list_item(log.episode_id),
+        like_count=like_count.scalar_subquery(),
+        is_liked=is_liked,
+        **extra_fields,
+    )
+    return select(entry).where(log.id == log_id).correlate_except(log).scalar_subquery()
