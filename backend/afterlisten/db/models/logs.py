@@ -20,6 +20,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from afterlisten.db.models.base import Base, CurrentTimestamp, GeneratedId
 
+HISTORY_SORT_COLUMNS = ["listened_on", "created_at", "id"]
+
 
 class Log(Base):
     __tablename__ = "logs"
@@ -34,6 +36,29 @@ class Log(Base):
             "posted_at",
             "id",
             postgresql_where=text("posted_at IS NOT NULL"),
+        ),
+        Index(
+            "ix_logs_history_by_date",
+            "user_id",
+            *HISTORY_SORT_COLUMNS,
+            # Lets statistics read all logs of a user with an index-only scan.
+            postgresql_include=["episode_id", "rating"],
+        ),
+        Index(
+            "ix_logs_history_by_rating",
+            "user_id",
+            text("coalesce(rating, 0.0)"),
+            *HISTORY_SORT_COLUMNS,
+        ),
+        Index(
+            "ix_logs_favorites", "user_id", *HISTORY_SORT_COLUMNS, postgresql_where=text("favorite")
+        ),
+        Index(
+            "ix_logs_reviews",
+            "episode_id",
+            text("coalesce(posted_at, created_at)"),
+            "id",
+            postgresql_where=text("review IS NOT NULL"),
         ),
     )
 
