@@ -1,3 +1,15 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, HTTPException
+
+from afterlisten.routes.dependencies import DatabaseDep
+from afterlisten.schemas.health import Health
+from afterlisten.services.health import is_database_available
 
 router = APIRouter(tags=["health"])
+
+
+@router.get("/health")
+async def get_health(database: DatabaseDep) -> Health:
+    """200 when the database answers, and 503 otherwise."""
+    if not await is_database_available(database):
+        raise HTTPException(503, "The database is unavailable.")
+    return Health()

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from afterlisten.schemas.common import ResponseBody
+
+
+class Health(ResponseBody):
+    status: Literal["ok"] = "ok"
