@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from afterlisten.db.models.base import Base, CurrentTimestamp, GeneratedId
@@ -38,6 +38,15 @@ class Profile(Base):
         CheckConstraint("handle ~ '^[a-z0-9_]{3,20}$'", name="handle_format"),
         CheckConstraint("char_length(display_name) BETWEEN 1 AND 40", name="display_name_length"),
         CheckConstraint("char_length(bio) BETWEEN 1 AND 160", name="bio_length"),
+        Index(
+            "ix_profiles_search_trigrams",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+        Index(
+            "ix_profiles_search_bigrams", text("list_bigrams(search_text)"), postgresql_using="gin"
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(
@@ -47,3 +56,14 @@ class Profile(Base):
     display_name: Mapped[str]
     bio: Mapped[str | None]
     created_at: Mapped[CurrentTimestamp]
+    # The C collation lets one B-tree index both match a LIKE prefix and sort the matches.
+    search_text: Mapped[str] = mapped_column(
+        Text(collation="C"),
+        Computed("handle || ' ' || normalize_search_text(display_name)", persisted=True),
+        index=True,
+    )
+    search_name: Mapped[str] = mapped_column(
+        Text(collation="C"),
+        Computed("normalize_search_text(display_name)", persisted=True),
+        index=True,
+    )
