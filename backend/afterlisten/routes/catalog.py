@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["catalog"])
+from afterlisten.routes.catalog_dependencies import provide_catalog
+
+router = APIRouter(tags=["catalog"], lifespan=provide_catalog)

@@ -37,6 +37,13 @@ class Log(Base):
             "id",
             postgresql_where=text("posted_at IS NOT NULL"),
         ),
+        # The condition on rating keeps the feed's plans off this index, which spans all users.
+        Index(
+            "ix_logs_recent_ratings",
+            "posted_at",
+            postgresql_include=["episode_id", "rating"],
+            postgresql_where=text("posted_at IS NOT NULL AND rating IS NOT NULL"),
+        ),
         Index(
             "ix_logs_history_by_date",
             "user_id",
