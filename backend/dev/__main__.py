@@ -1,0 +1,101 @@
+"""Run the API for development, with a fake Google and a fake Podcast Index."""
+
+import argparse
+import asyncio
+import signal
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from uuid import uuid4
+
+import asyncpg
+import uvicorn
+
+from afterlisten.db.errors import DATABASE_ERRORS
+from dev import databases
+from dev.app import create_catalog_transport, create_dev_app
+from dev.settings import DevSettings
+
+STOP_SIGNALS = [signal.SIGINT, signal.SIGTERM]
+SHUTDOWN_TIMEOUT_SECONDS = 2
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument("--port", type=int, default=8000, help="default: %(default)s")
+    parser.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
+    parser.add_argument("--no-seed", action="store_true", help="leave an empty database empty")
+    parser.add_argument(
+        "--temporary-database",
+        action="store_true",
+        help="use a new database on the server of DATABASE_URL, and drop it on exit",
+    )
+    return parser.parse_args()
+
+
+async def create_database_if_missing(database_url: str) -> None:
+    try:
+        connection = await asyncpg.connect(database_url, timeout=5)
+    except asyncpg.InvalidCatalogNameError:
+        await databases.create_database(database_url)
+    else:
+        await connection.close()
+
+
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    try:
+        yield
+    except (*DATABASE_ERRORS, ValueError) as error:
+        reason = str(error).partition("\n")[0] or type(error).__name__
+        sys.exit(
+            f"Cannot use PostgreSQL ({reason}). Start it, or set DATABASE_URL, for example to"
+            " postgresql://user:password@localhost:5432/afterlisten_dev"
+        )
+
+
+@contextmanager
+def provide_database(*, is_temporary: bool) -> Iterator[str]:
+    database_url = databases.get_database_url()
+    with exit_on_database_error():
+        if is_temporary:
+            database_name = f"afterlisten_temporary_{uuid4().hex}"
+            database_url = databases.replace_database_name(database_url, database_name)
+        asyncio.run(create_database_if_missing(database_url))
+    try:
+        yield database_url
+    finally:
+        if is_temporary:
+            # A parent process often forwards a signal that the terminal has already sent.
+            for stop_signal in STOP_SIGNALS:
+                signal.signal(stop_signal, signal.SIG_IGN)
+            asyncio.run(databases.drop_database(database_url))
+
+
+def run_server(arguments: argparse.Namespace, settings: DevSettings) -> None:
+    catalog_transport = create_catalog_transport(settings)
+    asyncio.run(databases.migrate_database(settings.database_url))
+    uvicorn.run(
+        create_dev_app(settings, catalog_transport),
+        host=arguments.host,
+        port=arguments.port,
+        access_log=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_per_message_deflate=False,
+    )
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    # Both signals raise KeyboardInterrupt, so that a temporary database is dropped.
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, signal.default_int_handler)
+    with (
+        suppress(KeyboardInterrupt),
+        provide_database(is_temporary=arguments.temporary_database) as database_url,
+    ):
+        run_server(arguments, DevSettings(database_url=database_url))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,26 @@
+from pydantic import SecretStr
+
+from afterlisten.settings import Settings
+from dev.databases import DEFAULT_DATABASE_URL
+
+FAKE_PODCAST_INDEX_API_KEY = SecretStr("dev-api-key")
+# Google's subjects are numeric, so a test account can never be a real account.
+DEV_SUBJECT_PREFIX = "dev:"
+
+
+class DevSettings(Settings):
+    """Settings with a default for every value. Environment variables still take precedence."""
+
+    database_url: str = DEFAULT_DATABASE_URL
+    session_secret: SecretStr = SecretStr("dev-session-secret-of-32-characters")
+    public_url: str = "http://localhost:8000"
+    contact_email: str = "operator@afterlisten.test"
+    google_ios_client_id: str = "dev-ios-client-id"
+    google_web_client_id: str = "dev-web-client-id"
+    google_web_client_secret: SecretStr = SecretStr("dev-web-client-secret")
+    podcast_index_api_key: SecretStr = FAKE_PODCAST_INDEX_API_KEY
+    podcast_index_api_secret: SecretStr = SecretStr("dev-api-secret")
+
+    @property
+    def uses_fake_catalog(self) -> bool:
+        return self.podcast_index_api_key == FAKE_PODCAST_INDEX_API_KEY
