@@ -67,3 +67,9 @@ async def begin_session_transaction(
         if status == "no_profile" and require_profile:
             raise ProfileRequiredError("The account has no profile. Call POST /profiles first.")
         yield UserTransaction(connection, claims.user_id)
+
+
+async def require_session(database: Database, claims: SessionClaims) -> None:
+    """Raise if the session has ended. No connection is held afterwards."""
+    async with begin_session_transaction(database, claims, require_profile=False):
+        pass
