@@ -11,7 +11,7 @@ from afterlisten.settings import Settings
 from dev import databases
 from tests.factory import Factory
 
-pytest_plugins = ["tests.fixtures.google", "tests.fixtures.podcast_index"]
+pytest_plugins = ["tests.fixtures.google", "tests.fixtures.imports", "tests.fixtures.podcast_index"]
 
 CATALOG_TABLE_NAMES = ["episode_rating_buckets", "episodes", "podcasts"]
 

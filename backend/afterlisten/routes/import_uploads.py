@@ -1,0 +1,65 @@
+"""Reads the multipart body of POST /imports.
+
+FastAPI spools a declared body before it runs dependencies. This module reads it afterwards, so
+an unauthenticated or oversized upload is refused first.
+"""
+
+import asyncio
+from concurrent.futures import Executor
+from zoneinfo import ZoneInfo
+
+from fastapi import Request
+from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
+from starlette.requests import ClientDisconnect
+from starlette.types import Message
+
+from afterlisten.errors import InvalidFileError, PayloadTooLargeError
+from afterlisten.schemas.imports import ImportUpload
+from afterlisten.services.imports.history import History
+from afterlisten.services.imports.limits import MAX_UPLOAD_BYTES, MEGABYTE
+from afterlisten.services.imports.parsers.formats import parse_history
+
+MULTIPART_OVERHEAD_BYTES = 4096
+
+UPLOAD_REQUEST_BODY = {
+    "required": True,
+    "content": {"multipart/form-data": {"schema": ImportUpload.model_json_schema()}},
+}
+
+
+def check_body_size(byte_count: int) -> None:
+    if byte_count > MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES:
+        raise PayloadTooLargeError(
+            f"This file is larger than {MAX_UPLOAD_BYTES // MEGABYTE} MB, "
+            "which is the most that can be imported at once."
+        )
+
+
+def limit_body_size(request: Request) -> Request:
+    """Check the declared size now, and the received size too, which a chunked body needs."""
+    check_body_size(int(request.headers.get("content-length", 0)))
+    received_byte_count = 0
+
+    async def receive_message() -> Message:
+        nonlocal received_byte_count
+        message = await request.receive()
+        received_byte_count += len(message.get("body", b""))
+        check_body_size(received_byte_count)
+        return message
+
+    return Request(request.scope, receive_message)
+
+
+async def read_history(request: Request, executor: Executor) -> History:
+    try:
+        async with limit_body_size(request).form(max_files=1, max_fields=2) as form:
+            try:
+                upload = ImportUpload.model_validate(dict(form))
+            except ValidationError as error:
+                raise RequestValidationError(error.errors()) from error
+            return await asyncio.get_running_loop().run_in_executor(
+                executor, parse_history, upload.file.file, ZoneInfo(upload.time_zone)
+            )
+    except ClientDisconnect as error:
+        raise InvalidFileError("The upload was interrupted. Choose the file again.") from error

@@ -1,0 +1,84 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from fastapi import UploadFile
+from pydantic import AfterValidator, Field
+
+from afterlisten.schemas.common import RequestBody, ResponseBody
+
+MAX_PODCAST_COUNT = 5_000
+TIME_ZONE_NAMES = available_timezones()
+
+ImportSource = Literal["overcast", "spotify", "csv"]
+UnmatchedReason = Literal[
+    "podcast_not_found",
+    "podcast_ambiguous",
+    "episode_not_found",
+    "episode_list_truncated",
+    "episode_ambiguous",
+    "played_too_briefly",
+    "invalid_date",
+    "duplicate_row",
+]
+
+
+def validate_time_zone(name: str) -> str:
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError("must be an IANA time zone name, such as America/New_York")
+    return name
+
+
+class ImportUpload(RequestBody):
+    file: UploadFile
+    time_zone: Annotated[str, AfterValidator(validate_time_zone)]
+
+
+class ImportConfirmation(RequestBody):
+    podcast_ids: list[UUID] = Field(min_length=1, max_length=MAX_PODCAST_COUNT)
+
+
+class ImportCounts(ResponseBody):
+    """Once every row is processed, row_count is the sum of the other three."""
+
+    row_count: int
+    imported_count: int
+    already_logged_count: int
+    unmatched_count: int
+
+
+class ImportPodcast(ImportCounts):
+    id: UUID
+    title: str = Field(description="Empty when the file gives no title.")
+    status: Literal["pending", "completed"]
+
+
+class ImportSummary(ImportCounts):
+    id: UUID
+    source: ImportSource
+    status: Literal["preview", "running", "completed"]
+    created_at: datetime
+    skipped_count: int = Field(description="Music, incognito and unplayed rows of the file.")
+
+
+class ImportDetail(ImportSummary):
+    podcasts: list[ImportPodcast]
+
+
+class ImportProgress(ResponseBody):
+    summary: ImportSummary
+    podcast: ImportPodcast | None = Field(description="Null when no podcast was pending.")
+
+
+class UnmatchedRow(ResponseBody):
+    id: UUID
+    podcast_title: str
+    episode_title: str
+    row_number: int | None = Field(description="The spreadsheet row of a CSV, otherwise null.")
+    reason: UnmatchedReason
+
+
+class UndoResult(ResponseBody):
+    removed_count: int
+    kept_count: int = Field(description="Logs that were edited after the import.")
