@@ -3,10 +3,19 @@ from afterlisten.schemas.logs import LogRecord
 from afterlisten.schemas.users import UserSummary
 
 
-class LogEntry(LogRecord):
-    """A log with its author and episode, as the feed, reviews and history list it."""
-
+class AuthoredLog(LogRecord):
     user: UserSummary
-    episode: EpisodeListItem
     like_count: int
     is_liked: bool
+
+
+class LogEntry(AuthoredLog):
+    """A log with its author and episode, as the feed and history list it."""
+
+    episode: EpisodeListItem
+
+
+class EpisodeReview(AuthoredLog):
+    """A log with review text, as its episode lists it."""
+
+    is_followed: bool

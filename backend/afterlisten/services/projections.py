@@ -109,18 +109,30 @@ def select_episode_list_item(
     )
 
 
-def select_log_entry(log_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
-    log = aliased(Log)
+def get_authored_log_fields(log: type[Log]) -> dict[str, Expression]:
     like_count = select(func.count()).where(Like.log_id == log.id).correlate_except(Like)
     is_liked = (
         exists().where(Like.log_id == log.id, Like.user_id == VIEWER_ID).correlate_except(Like)
     )
-    entry = build_json_object(
+    return {
         **get_log_record_fields(log),
-        user=select_user_summary(log.user_id),
+        "user": select_user_summary(log.user_id),
+        "like_count": like_count.scalar_subquery(),
+        "is_liked": is_liked,
+    }
+
+
+def select_log_entry(log_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
+    log = aliased(Log)
+    entry = build_json_object(
+        **get_authored_log_fields(log),
         episode=select_episode_list_item(log.episode_id),
-        like_count=like_count.scalar_subquery(),
-        is_liked=is_liked,
         **extra_fields,
     )
     return select(entry).where(log.id == log_id).correlate_except(log).scalar_subquery()
+
+
+def select_episode_review(log_id: Expression, is_followed: Expression) -> ColumnElement[Any]:
+    log = aliased(Log)
+    review = build_json_object(**get_authored_log_fields(log), is_followed=is_followed)
+    return select(review).where(log.id == log_id).correlate_except(log).scalar_subquery()

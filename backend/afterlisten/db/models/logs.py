@@ -6,6 +6,7 @@ from sqlalchemy import (
     ARRAY,
     BigInteger,
     CheckConstraint,
+    Computed,
     ForeignKey,
     Index,
     Integer,
@@ -81,6 +82,23 @@ class Log(Base):
     updated_at: Mapped[CurrentTimestamp]
     # The feed's sort key. Null for an imported log until its owner rates or reviews it.
     posted_at: Mapped[datetime | None]
+    search_review: Mapped[str | None] = mapped_column(
+        Computed("normalize_search_text(review)", persisted=True)
+    )
+
+
+class EpisodeSearchText(Base):
+    """The normalized titles of an episode and its podcast, for history search.
+
+    Only the triggers on `episodes` and `podcasts` write it.
+    """
+
+    __tablename__ = "episode_search_texts"
+
+    episode_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey("episodes.id", ondelete="CASCADE"), primary_key=True
+    )
+    search_text: Mapped[str]
 
 
 class EpisodeRatingBucket(Base):

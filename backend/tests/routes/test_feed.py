@@ -1,0 +1,130 @@
+from datetime import UTC, date, datetime
+
+import pytest
+
+from afterlisten.db.models.social import Like
+from tests.log_api import delete_log, fetch_json, get_item_ids, get_log_ids, save_log
+from tests.pagination import fetch_all_items
+
+
+@pytest.fixture
+async def followee(factory, viewer):
+    followee = await factory.create_user(handle="followee")
+    await factory.create_follow(viewer, followee)
+    return followee
+
+
+async def fetch_feed_ids(client, user):
+    return get_item_ids(await fetch_all_items(client, "/feed", user))
+
+
+async def test_feed_is_sorted_by_posted_at(client, factory, viewer, followee):
+    newer = await factory.create_log(followee, listened_on=date(2020, 1, 1))
+    older = await factory.create_log(followee, posted_at=datetime(2025, 1, 1, tzinfo=UTC))
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(newer, older)
+
+
+async def test_feed_lists_only_followed_users(client, factory, viewer, followee):
+    follower = await factory.create_user()
+    await factory.create_follow(follower, viewer)
+    await factory.create_log(follower)
+    await factory.create_log(viewer)
+    log = await factory.create_log(followee)
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(log)
+
+
+async def test_entry_names_its_author_episode_and_podcast(client, factory, viewer, followee):
+    podcast = await factory.create_podcast(title="Night Shift")
+    await factory.create_log(followee, await factory.create_episode(podcast, title="Pilot"))
+
+    [entry] = await fetch_all_items(client, "/feed", viewer)
+
+    assert entry["user"]["handle"] == "followee"
+    assert entry["episode"]["title"] == "Pilot"
+    assert entry["episode"]["podcast_title"] == "Night Shift"
+
+
+async def test_entry_carries_the_viewer_log_of_its_episode(client, factory, viewer, followee):
+    episode = await factory.create_episode()
+    await factory.create_log(followee, episode, rating=3)
+    await factory.create_log(viewer, episode, rating=9)
+
+    [entry] = await fetch_all_items(client, "/feed", viewer)
+
+    assert (entry["rating"], entry["episode"]["viewer_log"]["rating"]) == (3, 9)
+
+
+async def test_entry_counts_its_likes(client, factory, viewer, followee):
+    log = await factory.create_log(followee, review="Good.")
+    for user in [viewer, await factory.create_user()]:
+        await factory.insert_row(Like, log_id=log.id, user_id=user.id)
+
+    [entry] = await fetch_all_items(client, "/feed", viewer)
+
+    assert (entry["like_count"], entry["is_liked"]) == (2, True)
+
+
+async def test_edit_does_not_move_an_entry(client, factory, viewer, followee):
+    older, newer = await factory.create_log(followee), await factory.create_log(followee)
+
+    await save_log(client, followee, older.episode_id, rating=9)
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(newer, older)
+
+
+async def test_deleted_log_is_not_listed(client, factory, viewer, followee):
+    log = await factory.create_log(followee)
+
+    await delete_log(client, followee, log.episode_id)
+
+    assert await fetch_feed_ids(client, viewer) == []
+
+
+async def test_imported_log_is_not_listed(client, factory, viewer, followee):
+    await factory.create_log(followee, posted_at=None)
+
+    assert await fetch_feed_ids(client, viewer) == []
+
+
+async def test_imported_log_is_listed_first_once_rated(client, factory, viewer, followee):
+    imported = await factory.create_log(followee, posted_at=None)
+    posted = await factory.create_log(followee)
+
+    await save_log(client, followee, imported.episode_id, rating=8)
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(imported, posted)
+
+
+async def test_feed_merges_more_followees_than_a_page_holds(client, factory, viewer):
+    followees = [await factory.create_user() for _ in range(25)]
+    for followee in followees:
+        await factory.create_follow(viewer, followee)
+    logs = [await factory.create_log(followee) for followee in followees * 2]
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(*reversed(logs))
+
+
+async def test_single_entry_equals_the_listed_entry(client, factory, viewer, followee):
+    log = await factory.create_log(followee, rating=8)
+
+    entry = await fetch_json(client, f"/feed/{log.id}", viewer)
+
+    assert [entry] == await fetch_all_items(client, "/feed", viewer)
+
+
+async def test_single_entry_of_an_unfollowed_user_is_not_found(client, factory, viewer, followee):
+    log = await factory.create_log(await factory.create_user())
+
+    response = await client.get(f"/feed/{log.id}", headers=viewer.headers)
+
+    assert response.status_code == 404
+
+
+async def test_single_entry_of_an_imported_log_is_not_found(client, factory, viewer, followee):
+    log = await factory.create_log(followee, posted_at=None)
+
+    response = await client.get(f"/feed/{log.id}", headers=viewer.headers)
+
+    assert response.status_code == 404
