@@ -30,11 +30,9 @@ MAX_QUEUED_NOTIFICATIONS = 2000
 
 NOTIFICATION: TypeAdapter[Notification] = TypeAdapter(Notification)
 
-# These are driver SQL, because they run on the LISTEN connection: delivery then never waits for
-# the pool. unnest is faster to plan than `= ANY`, which estimates each element's selectivity.
+# Driver SQL for the LISTEN connection, so that delivery never waits for a pooled connection.
 SELECT_CONNECTED_FOLLOWER_IDS = """
-    SELECT follower_id FROM follows
-    WHERE followee_id = $1 AND follower_id IN (SELECT unnest($2::uuid[]))
+    SELECT follower_id FROM follows WHERE followee_id = $1 AND follower_id = ANY($2::uuid[])
 """
 SELECT_ENDED_SESSION_IDS = """
     SELECT session_id FROM unnest($1::uuid[]) AS session_id
