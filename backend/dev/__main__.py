@@ -14,6 +14,7 @@ import uvicorn
 from afterlisten.db.errors import DATABASE_ERRORS
 from dev import databases
 from dev.app import create_catalog_transport, create_dev_app
+from dev.seed import seed_empty_database
 from dev.settings import DevSettings
 
 STOP_SIGNALS = [signal.SIGINT, signal.SIGTERM]
@@ -75,6 +76,8 @@ def provide_database(*, is_temporary: bool) -> Iterator[str]:
 def run_server(arguments: argparse.Namespace, settings: DevSettings) -> None:
     catalog_transport = create_catalog_transport(settings)
     asyncio.run(databases.migrate_database(settings.database_url))
+    if not arguments.no_seed:
+        asyncio.run(seed_empty_database(settings, catalog_transport))
     uvicorn.run(
         create_dev_app(settings, catalog_transport),
         host=arguments.host,

@@ -2,17 +2,18 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Request, Response
 from pydantic import Field
 from sqlalchemy import select
 
 from afterlisten.db.database import create_owner_engine
 from afterlisten.db.models.accounts import Account, Profile
-from afterlisten.errors import ConflictError
+from afterlisten.errors import ConflictError, NotFoundError
 from afterlisten.routes.dependencies import SettingsDep
 from afterlisten.schemas.auth import GoogleIdToken
 from afterlisten.schemas.common import RequestBody, ResponseBody
 from afterlisten.schemas.fields import TRIMMED
+from dev.covers import PODCASTS_BY_ID, render_cover
 from dev.fake_google import FakeGoogle
 from dev.fake_podcast_index import FakePodcastIndex, Fault
 from dev.settings import DEV_SUBJECT_PREFIX
@@ -72,3 +73,12 @@ async def set_catalog_fault(request: Request, body: CatalogFault) -> None:
     if not isinstance(transport, FakePodcastIndex):
         raise ConflictError("The real catalog is in use, because PODCAST_INDEX_API_KEY is set.")
     transport.fault = body.mode
+
+
+# Not async, so that FastAPI renders the image in a thread.
+@router.get("/covers/{podcast_id}.png")
+def get_cover(podcast_id: int) -> Response:
+    if podcast_id not in PODCASTS_BY_ID:
+        raise NotFoundError(f"No cover has podcast_id {podcast_id}.", field="podcast_id")
+    headers = {"Cache-Control": "max-age=3600"}
+    return Response(render_cover(podcast_id), headers=headers, media_type="image/png")
