@@ -23,9 +23,15 @@ MAX_TEXT_LENGTH = 20_000
 MAX_NAME_LENGTH = 500
 MAX_UNIX_TIME = int(datetime(3000, 1, 1, tzinfo=UTC).timestamp())
 ABSOLUTE_URL = re.compile(r"https?://(?P<location>[^/\s].*)", re.IGNORECASE)
+HTML_ENTITY = re.compile(r"&#?\w{1,32};")
 
 UNTITLED_PODCAST = "Untitled podcast"
 UNTITLED_EPISODE = "Untitled episode"
+
+
+def decode_entities(text: str) -> str:
+    # html.unescape alone also decodes names without a semicolon, such as "&reg" in "&region=1".
+    return HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text)
 
 
 def parse_text(value: object) -> str | None:
@@ -37,7 +43,7 @@ def parse_text(value: object) -> str | None:
 def parse_name(value: object) -> str:
     """Return a title or an author as one line, with its HTML entities decoded."""
     text = parse_text(value) or ""
-    return " ".join(html.unescape(text[:MAX_NAME_LENGTH]).split())
+    return " ".join(decode_entities(text[:MAX_NAME_LENGTH]).split())
 
 
 def parse_image_url(value: object) -> str | None:
