@@ -31,7 +31,8 @@ def validate_time_zone(name: str) -> str:
 
 
 class ImportUpload(RequestBody):
-    file: UploadFile
+    # The format makes generated clients type this field as a file.
+    file: UploadFile = Field(json_schema_extra={"format": "binary"})
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
 
 

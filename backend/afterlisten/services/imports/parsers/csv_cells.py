@@ -11,7 +11,7 @@ from afterlisten.services.csv_format import unescape_cell
 MAX_QUOTED_LENGTH = 40
 RATING_ADAPTER = TypeAdapter(Rating)
 REVIEW_ADAPTER: TypeAdapter[str | None] = TypeAdapter(Review)
-RATING_PATTERN = re.compile(r"(\d+([.,]\d+)?)(\s*/\s*10)?")
+SCALE_SUFFIX = re.compile("/ ?10$")
 ID_PATTERN = re.compile(r"(\d{1,19}|\d{1,3}([.,'’\s]\d{3}){1,6})([.,]00?)?")
 # Spreadsheets save true and false in the language of their interface.
 TRUE_WORDS = {"true", "yes", "y", "1", "x", "✓", "wahr", "vrai", "verdadero", "vero", "waar"}
@@ -39,14 +39,12 @@ def parse_id(cell: str, max_id: int) -> int | None:
 def parse_rating(cell: str) -> float | None:
     if cell.casefold() in EMPTY_WORDS:
         return None
-    match = RATING_PATTERN.fullmatch(cell)
-    message = f"the rating {quote_cell(cell)} must be a number from 1 to 10, in steps of 0.5."
-    if match is None:
-        raise CellError(message)
     try:
-        return RATING_ADAPTER.validate_python(float(match[1].replace(",", ".")))
+        return RATING_ADAPTER.validate_python(float(SCALE_SUFFIX.sub("", cell).replace(",", ".")))
     except ValueError as error:
-        raise CellError(message) from error
+        raise CellError(
+            f"the rating {quote_cell(cell)} must be a number from 1 to 10, in steps of 0.5."
+        ) from error
 
 
 def parse_flag(cell: str, column: str) -> bool:

@@ -5,6 +5,7 @@ from codecs import BOM_UTF8
 from typing import BinaryIO
 from zoneinfo import ZoneInfo
 
+from afterlisten.errors import InvalidFileError
 from afterlisten.services.imports.history import History
 from afterlisten.services.imports.parsers.csv_logs import parse_csv
 from afterlisten.services.imports.parsers.overcast import parse_overcast
@@ -20,6 +21,8 @@ def parse_history(file: BinaryIO, time_zone: ZoneInfo) -> History:
     """Raise InvalidFileError or PayloadTooLargeError with a message for the user."""
     prefix = file.read(PREFIX_BYTES).removeprefix(BOM_UTF8).lstrip()
     file.seek(0)
+    if not prefix:
+        raise InvalidFileError("This file is empty. Download or save it again.")
     if prefix.startswith((b"PK\x03\x04", b"PK\x05\x06")):
         return parse_spotify(read_history_members(file), time_zone)
     if JSON_PREFIX.match(prefix):
