@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, FetchedValue, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from afterlisten.db.models.base import Base, CurrentTimestamp
@@ -29,6 +29,7 @@ class Block(Base):
     __table_args__ = (
         CheckConstraint("blocker_id <> blocked_id", name="not_self"),
         Index(None, "blocked_id"),
+        Index("ix_blocks_by_blocker", "blocker_id", "created_at", "blocked_id"),
     )
 
     blocker_id: Mapped[ProfileKey]
@@ -38,10 +39,15 @@ class Block(Base):
 
 class Like(Base):
     __tablename__ = "likes"
-    __table_args__ = (Index(None, "user_id"),)
+    __table_args__ = (
+        Index(None, "user_id"),
+        Index("ix_likes_received", "author_id", "created_at", "user_id", "log_id"),
+    )
 
     log_id: Mapped[UUID] = mapped_column(
         ForeignKey("logs.id", ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[ProfileKey]
     created_at: Mapped[CurrentTimestamp]
+    # A trigger copies it from the log, so that one index lists the likes that a user received.
+    author_id: Mapped[UUID] = mapped_column(server_default=FetchedValue())
