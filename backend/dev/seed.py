@@ -10,6 +10,7 @@ from afterlisten.clients.podcast_index import PodcastIndexClient
 from afterlisten.db.database import Database, create_owner_engine
 from afterlisten.db.models.accounts import Account, Profile
 from afterlisten.db.models.catalog import Episode, Podcast
+from afterlisten.db.models.community import ActivityReadMarker
 from afterlisten.db.models.logs import Log
 from afterlisten.db.models.social import Follow, Like
 from afterlisten.services.catalog.service import Catalog
@@ -36,6 +37,7 @@ async def seed_empty_database(
         await connection.execute(insert(Account), seed_rows.build_account_rows())
         await connection.execute(insert(Profile), seed_rows.build_profile_rows(now))
         await connection.execute(insert(Follow), seed_rows.build_follow_rows(now))
+        await connection.execute(insert(ActivityReadMarker), seed_rows.build_read_marker_rows(now))
         if settings.uses_fake_catalog:
             await cache_fictional_catalog(settings, catalog_transport)
             await insert_history(connection, now)

@@ -20,6 +20,7 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 HISTORY_DURATION = timedelta(days=548)
 MAX_LISTENING_DELAY = timedelta(days=75)
 MAX_LIKE_DELAY = timedelta(days=3)
+UNREAD_ACTIVITY_DURATION = timedelta(hours=6)
 UNRATED_PROBABILITY = 0.1
 FAVORITE_MIN_RATING = 9
 FAVORITE_PROBABILITY = 0.5
@@ -95,6 +96,11 @@ def build_follow_rows(now: datetime) -> list[RowValues]:
         for handle, account in ACCOUNTS.items()
         for followee in account.follows
     ]
+
+
+def build_read_marker_rows(now: datetime) -> list[RowValues]:
+    read_until = now - UNREAD_ACTIVITY_DURATION
+    return [{"user_id": derive_uuid(handle), "read_until": read_until} for handle in ACCOUNTS]
 
 
 def get_log_probability(account: SeedAccount, episode: SeedEpisode) -> float:
