@@ -4,16 +4,12 @@ from websockets.asyncio.client import connect
 
 from afterlisten.db.models.accounts import Account
 from dev.app import create_catalog_transport, create_dev_app
-from dev.settings import FAKE_PODCAST_INDEX_API_KEY, DevSettings
 from tests.sockets import receive_event, serve_app
 
 
 @pytest.fixture
-async def address(database_url, owner_connection):
-    settings = DevSettings(
-        database_url=database_url, podcast_index_api_key=FAKE_PODCAST_INDEX_API_KEY
-    )
-    app = create_dev_app(settings, create_catalog_transport(settings))
+async def address(dev_settings):
+    app = create_dev_app(dev_settings, create_catalog_transport(dev_settings))
     async with serve_app(app, lifespan="on") as address:
         yield address
 
@@ -66,3 +62,20 @@ async def test_bearer_subprotocol_authenticates_a_socket(client, address):
         await socket.send("ping")
 
         assert (socket.subprotocol, await receive_event(socket)) == ("bearer", {"type": "pong"})
+
+
+async def test_cover_url_points_at_the_dev_server(client, address, headers):
+    response = await client.get("/catalog/search?q=history", headers=headers)
+
+    podcast = response.json()["items"][0]
+    assert podcast["image_url"] == f"http://{address}/dev/covers/{podcast['id']}.png"
+
+
+async def test_cover_of_an_unknown_podcast_is_not_found(client):
+    assert (await client.get("/dev/covers/1.png")).status_code == 404
+
+
+async def test_catalog_fault_fails_a_search(client, headers):
+    await client.put("/dev/catalog-fault", json={"mode": "error"})
+
+    assert (await client.get("/catalog/search?q=history", headers=headers)).status_code == 502
