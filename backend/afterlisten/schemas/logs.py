@@ -19,7 +19,11 @@ def validate_listened_on(listened_on: date) -> date:
     return listened_on
 
 
-ListenedOn = Annotated[date, AfterValidator(validate_listened_on)]
+ListenedOn = Annotated[
+    date,
+    Field(json_schema_extra={"formatMinimum": MIN_LISTENED_ON.isoformat()}),
+    AfterValidator(validate_listened_on),
+]
 Review = Annotated[Annotated[str, Field(max_length=500)] | None, TRIMMED_OR_NULL]
 
 
