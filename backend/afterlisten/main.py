@@ -7,6 +7,7 @@ from afterlisten.clients.transports import Transports
 from afterlisten.db.database import Database
 from afterlisten.routes import ROUTERS
 from afterlisten.routes.error_handlers import ERROR_RESPONSES, add_error_handlers
+from afterlisten.server import tune_garbage_collector
 from afterlisten.settings import Settings
 
 
@@ -44,4 +45,6 @@ def create_app(settings: Settings, transports: Transports) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings(), Transports())
+    app = create_app(Settings(), Transports())
+    tune_garbage_collector()
+    return app

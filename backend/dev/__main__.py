@@ -9,16 +9,15 @@ from contextlib import contextmanager, suppress
 from uuid import uuid4
 
 import asyncpg
-import uvicorn
 
-from afterlisten.db.errors import DATABASE_ERRORS
+from afterlisten.db.errors import DATABASE_ERRORS, summarize_connection_error
+from afterlisten.server import run_server
 from dev import databases
 from dev.app import create_catalog_transport, create_dev_app
 from dev.seed import seed_empty_database
 from dev.settings import DevSettings
 
 STOP_SIGNALS = [signal.SIGINT, signal.SIGTERM]
-SHUTDOWN_TIMEOUT_SECONDS = 2
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -48,7 +47,7 @@ def exit_on_database_error() -> Iterator[None]:
     try:
         yield
     except (*DATABASE_ERRORS, ValueError) as error:
-        reason = str(error).partition("\n")[0] or type(error).__name__
+        reason = summarize_connection_error(error)
         sys.exit(
             f"Cannot use PostgreSQL ({reason}). Start it, or set DATABASE_URL, for example to"
             " postgresql://user:password@localhost:5432/afterlisten_dev"
@@ -73,19 +72,19 @@ def provide_database(*, is_temporary: bool) -> Iterator[str]:
             asyncio.run(databases.drop_database(database_url))
 
 
-def run_server(arguments: argparse.Namespace, settings: DevSettings) -> None:
+def run_dev_server(arguments: argparse.Namespace, database_url: str) -> None:
+    # The fakes keep their state in memory, so there is one worker.
+    settings = DevSettings(
+        database_url=database_url,
+        server_host=arguments.host,
+        server_port=arguments.port,
+        worker_count=1,
+    )
     catalog_transport = create_catalog_transport(settings)
     asyncio.run(databases.migrate_database(settings.database_url))
     if not arguments.no_seed:
         asyncio.run(seed_empty_database(settings, catalog_transport))
-    uvicorn.run(
-        create_dev_app(settings, catalog_transport),
-        host=arguments.host,
-        port=arguments.port,
-        access_log=False,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-        ws_per_message_deflate=False,
-    )
+    run_server(create_dev_app(settings, catalog_transport), settings)
 
 
 def main() -> None:
@@ -97,7 +96,7 @@ def main() -> None:
         suppress(KeyboardInterrupt),
         provide_database(is_temporary=arguments.temporary_database) as database_url,
     ):
-        run_server(arguments, DevSettings(database_url=database_url))
+        run_dev_server(arguments, database_url)
 
 
 if __name__ == "__main__":

@@ -6,6 +6,8 @@ from dev.databases import DEFAULT_DATABASE_URL
 FAKE_PODCAST_INDEX_API_KEY = SecretStr("dev-api-key")
 # Google's subjects are numeric, so a test account can never be a real account.
 DEV_SUBJECT_PREFIX = "dev:"
+# End-to-end tests and benchmarks send requests much faster than a person does.
+RATE_LIMIT_PER_MINUTE = 1_000_000
 
 
 class DevSettings(Settings):
@@ -20,6 +22,10 @@ class DevSettings(Settings):
     google_web_client_secret: SecretStr = SecretStr("dev-web-client-secret")
     podcast_index_api_key: SecretStr = FAKE_PODCAST_INDEX_API_KEY
     podcast_index_api_secret: SecretStr = SecretStr("dev-api-secret")
+    shutdown_timeout_seconds: int = 2
+    user_requests_per_minute: int = RATE_LIMIT_PER_MINUTE
+    address_requests_per_minute: int = RATE_LIMIT_PER_MINUTE
+    catalog_searches_per_minute: int = RATE_LIMIT_PER_MINUTE
 
     @property
     def uses_fake_catalog(self) -> bool:

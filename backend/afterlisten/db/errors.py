@@ -9,3 +9,11 @@ DATABASE_ERRORS = (
     asyncpg.InterfaceError,
     asyncpg.InternalClientError,
 )
+
+
+def summarize_connection_error(error: Exception) -> str:
+    """Return one line for the operator about a failed connection attempt."""
+    # A parser's message can quote a part of the URL's password.
+    if isinstance(error, ValueError):
+        return "the URL is malformed"
+    return str(error).partition("\n")[0] or type(error).__name__
