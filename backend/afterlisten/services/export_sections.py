@@ -26,8 +26,9 @@ class Section:
 
 
 def build_row_object(model: type[Base], **extra_fields: Expression) -> ColumnElement[Any]:
-    """Build an object of every column of `model`, so that a new column is exported too."""
-    return build_json_object(**dict(model.__table__.columns.items()), **extra_fields)
+    """Include every column of `model` but the generated ones, so that a new one is exported."""
+    columns = {column.name: column for column in model.__table__.c if column.computed is None}
+    return build_json_object(**columns, **extra_fields)
 
 
 def select_episode(episode_id: Expression) -> ColumnElement[Any]:

@@ -4,7 +4,7 @@ import asyncio
 import logging
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy import any_, bindparam, delete, func, select
 
 from afterlisten.db.database import Database, UserTransaction
 from afterlisten.db.models.imports import HistoryImport, UploadedRow
@@ -16,24 +16,23 @@ logger = logging.getLogger(__name__)
 
 PURGE_INTERVAL_SECONDS = 600
 
-IS_IMPORT_ROW = UploadedRow.import_id == bindparam("import_id")
-# An array, not a join: right after an import the planner's statistics describe much smaller
-# tables, and it then chooses a quadratic nested loop.
-IMPORTED_LOG_IDS = func.array(select(UploadedRow.log_id).where(IS_IMPORT_ROW).scalar_subquery())
-DELETE_UNEDITED_LOGS = delete(Log).where(
-    Log.id == func.any(IMPORTED_LOG_IDS), Log.updated_at == Log.created_at
+SELECT_LOG_IDS = select(UploadedRow.log_id).where(
+    UploadedRow.import_id == bindparam("import_id"), UploadedRow.log_id.is_not(None)
 )
-# Deleting a log also deletes its row, so this counts the logs that remain.
-COUNT_IMPORTED_LOGS = select(func.count(UploadedRow.log_id)).where(IS_IMPORT_ROW)
+# PostgreSQL hashes an array parameter. A join or subquery can take quadratic time here, because
+# right after an import the planner's statistics describe much smaller tables.
+DELETE_UNEDITED_LOGS = delete(Log).where(
+    Log.id == any_(bindparam("log_ids")), Log.updated_at == Log.created_at
+)
 
 
 async def undo_import(transaction: UserTransaction, import_id: UUID) -> UndoResult:
     """Delete the import and its unedited logs. These are in no feed, so no event is published."""
     await lock_import(transaction, import_id)
-    deletion = await transaction.execute(DELETE_UNEDITED_LOGS, import_id=import_id)
-    remainder = await transaction.execute(COUNT_IMPORTED_LOGS, import_id=import_id)
+    log_ids = (await transaction.execute(SELECT_LOG_IDS, import_id=import_id)).scalars().all()
+    removed_count = (await transaction.execute(DELETE_UNEDITED_LOGS, log_ids=log_ids)).rowcount
     await transaction.execute(delete(HistoryImport).where(HistoryImport.id == import_id))
-    return UndoResult(removed_count=deletion.rowcount, kept_count=remainder.scalar_one())
+    return UndoResult(removed_count=removed_count, kept_count=len(log_ids) - removed_count)
 
 
 async def purge_abandoned_imports(database: Database) -> None:
