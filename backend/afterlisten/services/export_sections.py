@@ -10,6 +10,7 @@ from afterlisten.db.functions import VIEWER_ID, is_visible_to_viewer
 from afterlisten.db.models.accounts import Account, DeviceSession, Profile
 from afterlisten.db.models.base import Base
 from afterlisten.db.models.catalog import Episode, Podcast
+from afterlisten.db.models.community import ActivityReadMarker, Report
 from afterlisten.db.models.imports import HistoryImport, UploadedPodcast, UploadedRow
 from afterlisten.db.models.logs import ListenLaterItem, Log
 from afterlisten.db.models.social import Block, Follow, Like
@@ -81,6 +82,31 @@ SECTIONS = [
         [Block.blocked_id],
     ),
     Section("likes", build_row_object(Like), Like.user_id == VIEWER_ID, [Like.log_id]),
+    Section(
+        "received_likes",
+        build_row_object(Like, user=select_user_summary(Like.user_id)),
+        (Like.author_id == VIEWER_ID) & is_visible_to_viewer(Like.user_id),
+        [Like.created_at, Like.user_id, Like.log_id],
+    ),
+    Section(
+        "activity_read_markers",
+        build_row_object(ActivityReadMarker),
+        ActivityReadMarker.user_id == VIEWER_ID,
+        [ActivityReadMarker.user_id],
+    ),
+    Section(
+        "reports",
+        # Omits reported_text, which is the data of the reported user.
+        build_json_object(
+            user_id=Report.user_id,
+            log_id=Report.log_id,
+            reason=Report.reason,
+            details=Report.details,
+            created_at=Report.created_at,
+        ),
+        Report.reporter_id == VIEWER_ID,
+        [Report.created_at, Report.id],
+    ),
     Section(
         "device_sessions",
         build_json_object(
