@@ -5,10 +5,13 @@ class ApiError(Exception):
     status_code: int
     code: str
 
-    def __init__(self, message: str, *, field: str | None = None) -> None:
+    def __init__(
+        self, message: str, *, field: str | None = None, retry_after_seconds: int | None = None
+    ) -> None:
         super().__init__(message)
         self.message = message
         self.field = field
+        self.retry_after_seconds = retry_after_seconds
 
 
 class UnauthenticatedError(ApiError):
@@ -53,6 +56,11 @@ class InvalidFileError(ApiError):
     code = "invalid_file"
 
 
+class RateLimitedError(ApiError):
+    status_code = 429
+    code = "rate_limited"
+
+
 class CatalogUnavailableError(ApiError):
     status_code = 502
     code = "catalog_unavailable"
@@ -61,3 +69,11 @@ class CatalogUnavailableError(ApiError):
 class GoogleUnavailableError(ApiError):
     status_code = 502
     code = "google_unavailable"
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "service_unavailable"
+
+    def __init__(self) -> None:
+        super().__init__("The database is unavailable.", retry_after_seconds=2)

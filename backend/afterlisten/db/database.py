@@ -1,14 +1,25 @@
+import logging
 from collections.abc import AsyncIterator
-from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, NoReturn
 from uuid import UUID
 
 import asyncpg
-from sqlalchemy import CursorResult, Executable, NullPool, bindparam, func, select
+from sqlalchemy import CursorResult, Executable, NullPool, bindparam, event, func, select
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
+from afterlisten.db.errors import DATABASE_ERRORS, get_driver_error, is_transient_error
+from afterlisten.errors import DatabaseUnavailableError
+from afterlisten.logging_config import describe_error
+
+logger = logging.getLogger(__name__)
+
 POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 5
 
 SERVER_SETTINGS = {
     # Table owners and superusers bypass row-level security, so connections switch to this role.
@@ -34,6 +45,22 @@ class UserTransaction:
         return await self.connection.execute(statement, parameters)
 
 
+async def set_transaction_user(connection: AsyncConnection, user_id: UUID) -> UserTransaction:
+    await connection.execute(SET_USER_ID, {"user_id": str(user_id)})
+    return UserTransaction(connection, user_id)
+
+
+def reject_closed_connection(connection: AdaptedConnection, *_pool_objects: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed. A ping would cost a round trip."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
+def report_outage(error: Exception) -> NoReturn:
+    logger.warning("The database is unavailable: %s", describe_error(get_driver_error(error)))
+    raise DatabaseUnavailableError from error
+
+
 class Database:
     """The connection pool of the API. Every connection is subject to row-level security."""
 
@@ -44,22 +71,35 @@ class Database:
             async_creator=self.open_driver_connection,
             pool_size=POOL_SIZE,
             max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
             # Keeps review text out of exception messages, and so out of the server's logs.
             hide_parameters=True,
         )
+        event.listen(self._engine.sync_engine, "checkout", reject_closed_connection)
 
     async def open_driver_connection(self) -> asyncpg.Connection:
         # asyncpg parses the URL, because SQLAlchemy rejects libpq parameters such as sslmode.
-        return await asyncpg.connect(self._database_url, server_settings=SERVER_SETTINGS)
+        return await asyncpg.connect(
+            self._database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=SERVER_SETTINGS
+        )
 
-    def begin_anonymous_transaction(self) -> AbstractAsyncContextManager[AsyncConnection]:
-        return self._engine.begin()
+    @asynccontextmanager
+    async def begin_anonymous_transaction(self) -> AsyncIterator[AsyncConnection]:
+        """Raise DatabaseUnavailableError for each failure that a later retry can resolve."""
+        is_connected = False
+        try:
+            async with self._engine.begin() as connection:
+                is_connected = True
+                yield connection
+        except DATABASE_ERRORS as error:
+            if not is_connected or is_transient_error(error):
+                report_outage(error)
+            raise
 
     @asynccontextmanager
     async def begin_user_transaction(self, user_id: UUID) -> AsyncIterator[UserTransaction]:
-        async with self._engine.begin() as connection:
-            await connection.execute(SET_USER_ID, {"user_id": str(user_id)})
-            yield UserTransaction(connection, user_id)
+        async with self.begin_anonymous_transaction() as connection:
+            yield await set_transaction_user(connection, user_id)
 
     async def close(self) -> None:
         await self._engine.dispose()

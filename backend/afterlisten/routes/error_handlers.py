@@ -6,6 +6,7 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
+from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
@@ -24,9 +25,10 @@ def build_error_response(
     return JSONResponse(body.model_dump(), status_code, headers)
 
 
-async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+async def handle_api_error(connection: HTTPConnection, error: ApiError) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=error.message, field=error.field)
-    return build_error_response(error.status_code, body)
+    headers = {"Retry-After": str(error.retry_after_seconds)} if error.retry_after_seconds else None
+    return build_error_response(error.status_code, body, headers)
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
@@ -43,7 +45,15 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
     return build_error_response(error.status_code, body, error.headers)
 
 
+async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    # Starlette raises `error` again after this response, and uvicorn logs it.
+    body = ErrorResponse(code="internal_server_error", message="An unexpected error occurred.")
+    # Uvicorn then closes the connection, so a client must not reuse it.
+    return build_error_response(500, body, {"Connection": "close"})
+
+
 def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(Exception)(handle_unexpected_error)

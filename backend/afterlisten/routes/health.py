@@ -1,5 +1,6 @@
-from fastapi import APIRouter, HTTPException
+from fastapi import APIRouter
 
+from afterlisten.errors import DatabaseUnavailableError
 from afterlisten.routes.dependencies import DatabaseDep
 from afterlisten.schemas.health import Health
 from afterlisten.services.health import is_database_available
@@ -11,5 +12,5 @@ router = APIRouter(tags=["health"])
 async def get_health(database: DatabaseDep) -> Health:
     """200 when the database answers, and 503 otherwise."""
     if not await is_database_available(database):
-        raise HTTPException(503, "The database is unavailable.")
+        raise DatabaseUnavailableError
     return Health()

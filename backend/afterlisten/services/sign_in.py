@@ -1,7 +1,7 @@
 from pydantic import SecretStr
 from sqlalchemy import bindparam, exists, func, select
 
-from afterlisten.db.database import Database
+from afterlisten.db.database import Database, set_transaction_user
 from afterlisten.db.functions import VIEWER_ID
 from afterlisten.db.models.accounts import Profile
 from afterlisten.errors import AccountSuspendedError
@@ -19,10 +19,12 @@ async def sign_in_account(
 ) -> SignInResult:
     """Start a session for a verified `google_subject`. The first sign-in creates the account."""
     async with database.begin_anonymous_transaction() as connection:
+        # The upsert locks the account, so a concurrent suspension is either seen here or waits
+        # for this transaction and then deletes the new session.
         account = (await connection.execute(UPSERT_ACCOUNT, {"subject": google_subject})).one()
-    if account.suspended_at is not None:
-        raise AccountSuspendedError("The account is suspended.")
-    async with database.begin_user_transaction(account.id) as transaction:
+        if account.suspended_at is not None:
+            raise AccountSuspendedError("The account is suspended.")
+        transaction = await set_transaction_user(connection, account.id)
         claims = await create_session(transaction)
         has_profile = (await transaction.execute(SELECT_HAS_PROFILE)).scalar_one()
     return SignInResult(

@@ -4,7 +4,10 @@ from urllib.parse import parse_qs, urlsplit
 
 import pytest
 
+from afterlisten.db.database import create_owner_engine
 from afterlisten.db.models.accounts import Account, Profile
+from afterlisten.services.moderation import set_suspension
+from tests.locks import start_conflicting_request
 
 # The example of RFC 7636, appendix B.
 CODE_VERIFIER = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk"
@@ -93,6 +96,29 @@ async def test_suspended_account_is_refused(sign_in, factory):
     response = await sign_in("suspended")
 
     assert (response.status_code, response.json()["code"]) == (403, "account_suspended")
+
+
+async def test_sign_in_that_races_a_suspension_keeps_no_session(
+    client, sign_in, returning_account, database_url, owner_connection
+):
+    engine = create_owner_engine(database_url)
+
+    async def suspend_account():
+        async with engine.begin() as connection:
+            await set_suspension(connection, returning_account.id, True)
+
+    async with engine.begin() as lock_connection:
+        # The sign-in then waits between its suspension check and its commit.
+        await lock_connection.exec_driver_sql("LOCK TABLE profiles")
+        request = sign_in(returning_account.google_subject)
+        sign_in_task = await start_conflicting_request(owner_connection, request)
+        suspension_task = await start_conflicting_request(
+            owner_connection, suspend_account(), waiting_count=2
+        )
+    await suspension_task
+
+    response = await client.get("/me", headers=build_headers(await sign_in_task))
+    assert response.status_code == 401
 
 
 async def test_sign_out_ends_the_session(client, viewer):

@@ -1,0 +1,46 @@
+import pytest
+from sqlalchemy import text
+
+from afterlisten.db.database import create_owner_engine
+from dev.databases import run_database_command
+from tests.locks import start_conflicting_request
+
+# The second argument waits for up to 5 seconds until each process has exited.
+TERMINATE_CONNECTIONS = text("""
+    SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = :wait_event_type
+""")
+
+
+@pytest.fixture
+async def refuse_connections(database_url):
+    await run_database_command(database_url, "ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    yield
+    await run_database_command(database_url, "ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+
+
+async def test_request_during_an_outage_is_told_when_to_retry(client, viewer, refuse_connections):
+    response = await client.get("/me", headers=viewer.headers)
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert response.headers["Retry-After"] == "2"
+
+
+async def test_closed_pooled_connection_is_replaced(client, viewer, owner_connection):
+    await client.get("/me", headers=viewer.headers)
+    await owner_connection.execute(TERMINATE_CONNECTIONS, {"wait_event_type": "Client"})
+
+    assert (await client.get("/me", headers=viewer.headers)).status_code == 200
+
+
+async def test_connection_lost_during_a_statement_is_a_503(
+    client, viewer, owner_connection, database_url
+):
+    async with create_owner_engine(database_url).begin() as lock_connection:
+        await lock_connection.exec_driver_sql("LOCK TABLE listen_later_items")
+        request = client.get("/listen-later", headers=viewer.headers)
+        request_task = await start_conflicting_request(owner_connection, request)
+
+        await owner_connection.execute(TERMINATE_CONNECTIONS, {"wait_event_type": "Lock"})
+
+    assert (await request_task).status_code == 503
