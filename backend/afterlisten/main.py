@@ -7,6 +7,8 @@ from afterlisten.clients.transports import Transports
 from afterlisten.db.database import Database
 from afterlisten.routes import ROUTERS
 from afterlisten.routes.error_handlers import ERROR_RESPONSES, add_error_handlers
+from afterlisten.routes.limit_middleware import LimitMiddleware
+from afterlisten.routes.rate_limits import RateLimiters
 from afterlisten.server import tune_garbage_collector
 from afterlisten.settings import Settings
 
@@ -32,6 +34,7 @@ def create_api() -> FastAPI:
         openapi_url=None,
     )
     add_error_handlers(app)
+    app.add_middleware(LimitMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app
@@ -41,6 +44,7 @@ def create_app(settings: Settings, transports: Transports) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.transports = transports
+    app.state.rate_limiters = RateLimiters(settings)
     return app
 
 

@@ -37,7 +37,8 @@ class Settings(DatabaseSettings, ServerSettings):
     podcast_index_api_secret: SecretStr
     podcast_index_base_url: str = "https://api.podcastindex.org/api/1.0"
 
-    max_body_bytes: PositiveInt = 1024**2
+    # The largest valid body, which confirms an import of 5,000 podcasts, has 195 kB.
+    max_body_bytes: PositiveInt = 256 * 1024
     # Each worker counts separately. A client may use a whole minute's allowance at once.
     user_requests_per_minute: PositiveInt = 1200
     address_requests_per_minute: PositiveInt = 300

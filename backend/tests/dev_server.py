@@ -1,4 +1,4 @@
-"""Runs `python -m dev` as a separate process."""
+"""Runs an entry point as a separate process."""
 
 import asyncio
 import os
@@ -11,10 +11,14 @@ BACKEND_DIRECTORY = Path(__file__).parent.parent
 START_TIMEOUT_SECONDS = 60
 
 
+def run_dev_server(*arguments, **environment):
+    return run_module("dev", "--port", "0", "--no-seed", *arguments, **environment)
+
+
 @asynccontextmanager
-async def run_dev_server(*arguments, **environment):
+async def run_module(module_name, *arguments, **environment):
     process = await asyncio.create_subprocess_exec(
-        *[sys.executable, "-m", "dev", "--port", "0", "--no-seed", *arguments],
+        *[sys.executable, "-m", module_name, *arguments],
         cwd=BACKEND_DIRECTORY,
         env=os.environ | {"PODCAST_INDEX_API_KEY": ""} | environment,
         stderr=asyncio.subprocess.PIPE,

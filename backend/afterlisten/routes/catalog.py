@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Query
 
 from afterlisten.routes.catalog_dependencies import CatalogDep, provide_catalog
 from afterlisten.routes.dependencies import DatabaseDep, ViewerIdDep, get_viewer_id
+from afterlisten.routes.rate_limits import limit_catalog_searches
 from afterlisten.schemas.catalog import CatalogPage
 from afterlisten.schemas.episodes import (
     EpisodeDetail,
@@ -22,14 +23,14 @@ router = APIRouter(
 )
 
 
-@router.get("/catalog/search")
+@router.get("/catalog/search", dependencies=[Depends(limit_catalog_searches)])
 async def search_podcasts(
     database: DatabaseDep, catalog: CatalogDep, q: SearchQuery
 ) -> CatalogPage[PodcastListItem]:
     return await search.search_podcasts(database, catalog, q)
 
 
-@router.get("/catalog/search/episodes")
+@router.get("/catalog/search/episodes", dependencies=[Depends(limit_catalog_searches)])
 async def search_episodes(
     database: DatabaseDep, catalog: CatalogDep, viewer_id: ViewerIdDep, q: SearchQuery
 ) -> CatalogPage[EpisodeListItem]:

@@ -7,6 +7,7 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security.utils import get_authorization_scheme_param
 
 from afterlisten.db.database import Database, UserTransaction
 from afterlisten.errors import UnauthenticatedError
@@ -30,13 +31,24 @@ async def get_database(connection: HTTPConnection) -> Database:
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]
 DatabaseDep = Annotated[Database, Depends(get_database)]
+# Declares the security scheme in the OpenAPI document.
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_session_claims(bearer: BearerDep, settings: SettingsDep) -> SessionClaims:
-    if bearer is None:
-        raise UnauthenticatedError("The Authorization header must hold a Bearer token.")
-    return decode_session_token(bearer.credentials, settings.session_secret)
+def read_session_claims(connection: HTTPConnection) -> SessionClaims:
+    """Verify the Bearer token once per request. The rate limit and the route both need it."""
+    claims: SessionClaims | None = getattr(connection.state, "session_claims", None)
+    if claims is None:
+        scheme, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
+        if scheme.lower() != "bearer":
+            raise UnauthenticatedError("The Authorization header must hold a Bearer token.")
+        claims = decode_session_token(token, connection.app.state.settings.session_secret)
+        connection.state.session_claims = claims
+    return claims
+
+
+async def get_session_claims(connection: HTTPConnection, _bearer: BearerDep) -> SessionClaims:
+    return read_session_claims(connection)
 
 
 # Checks the token's signature only. The dependencies below also check that the session exists.

@@ -12,9 +12,9 @@ from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from starlette.requests import ClientDisconnect
-from starlette.types import Message
 
-from afterlisten.errors import InvalidFileError, PayloadTooLargeError
+from afterlisten.errors import InvalidFileError
+from afterlisten.routes.body_limits import limit_body_size
 from afterlisten.schemas.imports import ImportUpload
 from afterlisten.services.imports.history import History
 from afterlisten.services.imports.limits import MAX_UPLOAD_BYTES, MEGABYTE
@@ -28,32 +28,18 @@ UPLOAD_REQUEST_BODY = {
 }
 
 
-def check_body_size(byte_count: int) -> None:
-    if byte_count > MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES:
-        raise PayloadTooLargeError(
-            f"This file is larger than {MAX_UPLOAD_BYTES // MEGABYTE} MB, "
-            "which is the most that can be imported at once."
-        )
-
-
-def limit_body_size(request: Request) -> Request:
-    """Check the declared size now, and the received size too, which a chunked body needs."""
-    check_body_size(int(request.headers.get("content-length", 0)))
-    received_byte_count = 0
-
-    async def receive_message() -> Message:
-        nonlocal received_byte_count
-        message = await request.receive()
-        received_byte_count += len(message.get("body", b""))
-        check_body_size(received_byte_count)
-        return message
-
-    return Request(request.scope, receive_message)
+def limit_upload_size(request: Request) -> Request:
+    return limit_body_size(
+        request,
+        MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
+        f"This file is larger than {MAX_UPLOAD_BYTES // MEGABYTE} MB, "
+        "which is the most that can be imported at once.",
+    )
 
 
 async def read_history(request: Request, executor: Executor) -> History:
     try:
-        async with limit_body_size(request).form(max_files=1, max_fields=2) as form:
+        async with limit_upload_size(request).form(max_files=1, max_fields=2) as form:
             try:
                 upload = ImportUpload.model_validate(dict(form))
             except ValidationError as error:

@@ -3,18 +3,16 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect
-from fastapi.security.utils import get_authorization_scheme_param
 from fastapi.websockets import WebSocketState
 
 from afterlisten.db.database import Database
 from afterlisten.db.errors import DATABASE_ERRORS
 from afterlisten.errors import UnauthenticatedError
-from afterlisten.routes.dependencies import DatabaseDep, SettingsDep
+from afterlisten.routes.dependencies import DatabaseDep, read_session_claims
 from afterlisten.schemas.live import PongEvent
 from afterlisten.services.notification_listener import NotificationListener
-from afterlisten.services.sessions import SessionClaims, decode_session_token, require_session
+from afterlisten.services.sessions import SessionClaims, require_session
 from afterlisten.services.socket_registry import CloseCode, SocketRegistry, Subscription
-from afterlisten.settings import Settings
 
 # Counted per worker process.
 MAX_SOCKETS_PER_USER = 10
@@ -41,23 +39,14 @@ router = APIRouter(tags=["live"], lifespan=provide_live_services)
 
 
 @router.websocket("/live")
-async def stream_live_events(
-    websocket: WebSocket, database: DatabaseDep, settings: SettingsDep
-) -> None:
+async def stream_live_events(websocket: WebSocket, database: DatabaseDep) -> None:
     with suppress(WebSocketDisconnect):
         try:
-            claims = read_session_claims(websocket, settings)
+            claims = read_session_claims(websocket)
             close_code = await serve_session(websocket, database, claims)
         except UnauthenticatedError:
             close_code = CloseCode.UNAUTHENTICATED
         await close_socket(websocket, close_code)
-
-
-def read_session_claims(websocket: WebSocket, settings: Settings) -> SessionClaims:
-    scheme, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
-    if scheme.lower() != "bearer":
-        raise UnauthenticatedError("The Authorization header must hold a Bearer token.")
-    return decode_session_token(token, settings.session_secret)
 
 
 async def serve_session(
