@@ -1,0 +1,79 @@
+import { type Query, QueryClient } from '@tanstack/react-query';
+
+import { mapObjects } from '@/utils/mapObjects';
+
+import { getErrorKind, getRetryAfterMs } from './errors';
+import { exceedsRetainedPages, truncatePages } from './pages';
+
+/** Whether a query is persisted: never, until newer ones evict it, or always. */
+export type Retention = 'none' | 'recent' | 'pinned';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { retention: Retention };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+const GC_TIME_MS = 7 * 24 * 60 * 60 * 1000;
+const RETRY_DELAY_MS = 500;
+
+/** A refetch requests every loaded page in turn, so a long list refreshes only on request. */
+export function isRefetchable(query: { state: { data: unknown } }): boolean {
+  return !exceedsRetainedPages(query.state.data);
+}
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  const kind = getErrorKind(error);
+  return failureCount < 1 && (kind === 'unexpected' || kind === 'rateLimited');
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        // A request that fails offline shows an error state. A paused one would load forever.
+        networkMode: 'always',
+        staleTime: STALE_TIME_MS,
+        gcTime: GC_TIME_MS,
+        refetchOnMount: isRefetchable,
+        refetchOnReconnect: isRefetchable,
+        refetchOnWindowFocus: isRefetchable,
+        retry: shouldRetry,
+        retryDelay: (_, error) => getRetryAfterMs(error) ?? RETRY_DELAY_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'observerRemoved' && query.getObserversCount() === 0 && !isRefetchable(query)) {
+      query.setState({ data: truncatePages(query.state.data) });
+    }
+  });
+  return queryClient;
+}
+
+/** Replaces every cached object that `matches`, in whichever query and at whichever depth. */
+export function updateCachedObjects<T extends object>(
+  queryClient: QueryClient,
+  matches: (object: object) => object is T,
+  update: (object: T) => T,
+): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const data = mapObjects(query.state.data, (object) =>
+      matches(object) ? update(object) : object,
+    );
+    // Unlike setQueryData, setState leaves a stale query stale.
+    if (data !== query.state.data) query.setState({ data });
+  }
+}
+
+/** Call after a write. A response that the server read before the write would otherwise undo it. */
+export function restartRunningFetches(queryClient: QueryClient): void {
+  const runningQueries = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: isRefetchable });
+  const filters = { predicate: (query: Query) => runningQueries.includes(query) };
+  void queryClient.cancelQueries({ fetchStatus: 'fetching' });
+  void queryClient.refetchQueries(filters);
+}

@@ -1,0 +1,52 @@
+// The server counts code points, while String.length and maxLength count UTF-16 units.
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/**
+ * Returns `nextText` with the edit that produced it from `previousText` shortened to fit
+ * `maxLength` code points. Typing in the middle of a full field therefore never removes its end.
+ */
+export function limitTextEdit(previousText: string, nextText: string, maxLength: number): string {
+  const previous = [...previousText];
+  const next = [...nextText];
+  if (next.length <= maxLength) return nextText;
+
+  let prefixLength = 0;
+  while (prefixLength < previous.length && previous[prefixLength] === next[prefixLength]) {
+    prefixLength += 1;
+  }
+  const suffix = previous.slice(prefixLength);
+  const keptSuffix = nextText.endsWith(suffix.join('')) ? suffix : [];
+  return [...next.slice(0, maxLength - keptSuffix.length), ...keptSuffix].join('');
+}
+
+/** Returns the first letter or digit of up to `maxCount` words. */
+export function getInitials(text: string, maxCount: number): string {
+  const initials = text.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return initials.slice(0, maxCount).join('').toUpperCase();
+}
+
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+export type TextSegment = { text: string; isLink: boolean };
+
+const LINK_PATTERN = /(https?:\/\/[^\s<>()]*[^\s<>().,;:!?'"])/i;
+
+export function splitLinks(text: string): TextSegment[] {
+  // String.split puts the captured links at the odd indexes.
+  return text.split(LINK_PATTERN).map((part, index) => ({ text: part, isLink: index % 2 === 1 }));
+}
+
+/** Shortens `text` to at most `maxLength` code points plus an ellipsis, without cutting a word. */
+export function truncateAtWord(text: string, maxLength: number): string {
+  const codePoints = [...text];
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength).join('');
+  return `${prefix.replace(/[.,;:]?\s+\S{0,20}$/, '')}…`;
+}
