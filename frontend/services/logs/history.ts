@@ -1,0 +1,55 @@
+import type { EpisodeListItem } from '@/services/api/generated';
+import type { Page } from '@/services/api/pages';
+import { normalizeSearchText } from '@/utils/text';
+
+import type { LogChange, LogValues } from './logWrites';
+
+export type HistoryEntry = LogValues & { episode: EpisodeListItem };
+export type HistorySort = 'date' | 'rating';
+export type HistoryFilter = { sort: HistorySort; year?: number; favorite?: true; q?: string };
+
+export function getListenedYear(log: LogValues): number {
+  return Number(log.listened_on.slice(0, 4));
+}
+
+function matchesFilter(entry: HistoryEntry, { year, favorite, q = '' }: HistoryFilter): boolean {
+  if (year !== undefined && getListenedYear(entry) !== year) return false;
+  if (favorite && !entry.favorite) return false;
+  const texts = [entry.episode.title, entry.episode.podcast_title, entry.review ?? ''];
+  return texts.some((text) => normalizeSearchText(text).includes(normalizeSearchText(q)));
+}
+
+/** The order of GET /users/{id}/logs. */
+function isSortedBefore(first: LogValues, second: LogValues, sort: HistorySort): boolean {
+  if (sort === 'rating' && first.rating !== second.rating)
+    return (first.rating ?? 0) > (second.rating ?? 0);
+  if (first.listened_on !== second.listened_on) return first.listened_on > second.listened_on;
+  if (first.created_at !== second.created_at) return first.created_at > second.created_at;
+  return first.id > second.id;
+}
+
+/** Moves the changed log to its sorted position, unless that lies beyond the loaded pages. */
+export function applyChangeToHistory(
+  pages: Page<HistoryEntry>[],
+  { episode, log }: LogChange,
+  filter: HistoryFilter,
+): Page<HistoryEntry>[] {
+  const updatedPages = pages.map((page) => ({
+    ...page,
+    items: page.items.filter((item) => item.episode.id !== episode.id),
+  }));
+  const entry = log && { ...log, episode };
+  if (!entry || !matchesFilter(entry, filter)) return updatedPages;
+
+  const pageIndex = pages.findIndex(
+    (page) =>
+      page.next_cursor === null ||
+      page.items.some((item) => !isSortedBefore(item, entry, filter.sort)),
+  );
+  const items = updatedPages[pageIndex]?.items;
+  if (items) {
+    const precedingCount = items.filter((item) => isSortedBefore(item, entry, filter.sort)).length;
+    items.splice(precedingCount, 0, entry);
+  }
+  return updatedPages;
+}

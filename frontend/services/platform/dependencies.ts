@@ -1,0 +1,47 @@
+import * as ExpoSecureStore from 'expo-secure-store';
+import { type ComponentType, createContext, use } from 'react';
+import { Appearance, Share } from 'react-native';
+
+import { environment } from '@/config/environment';
+import { requestGoogleIdToken } from '@/services/auth/google';
+import type { SecureStore } from '@/services/auth/sessionStorage';
+import type { ColorScheme } from '@/theme/theme';
+
+import { DatePicker, type DatePickerProps } from './DatePicker';
+import { confirmAction } from './dialogs';
+import { pickFileForUpload, shareFile } from './files';
+import { openWebSocket } from './webSocket';
+
+/** What the app takes from its surroundings. An entry point may provide other implementations. */
+export type Dependencies = {
+  apiUrl: string;
+  secureStore: SecureStore;
+  DatePicker: ComponentType<DatePickerProps>;
+  requestGoogleIdToken: typeof requestGoogleIdToken;
+  confirmAction: typeof confirmAction;
+  openWebSocket: typeof openWebSocket;
+  pickFileForUpload: typeof pickFileForUpload;
+  shareFile: typeof shareFile;
+  shareText: (message: string) => Promise<unknown>;
+  /** Sets the scheme of native views, such as alerts. Null follows the system. */
+  setNativeColorScheme: (scheme: ColorScheme | null) => void;
+};
+
+export const nativeDependencies: Dependencies = {
+  apiUrl: environment.apiUrl,
+  secureStore: ExpoSecureStore,
+  DatePicker,
+  requestGoogleIdToken,
+  confirmAction,
+  openWebSocket,
+  pickFileForUpload,
+  shareFile,
+  shareText: (message) => Share.share({ message }),
+  setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme ?? 'unspecified'),
+};
+
+export const DependenciesContext = createContext(nativeDependencies);
+
+export function useDependencies(): Dependencies {
+  return use(DependenciesContext);
+}
