@@ -1,0 +1,69 @@
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { useEffect, useState } from 'react';
+
+import { openCacheDatabase, openOutboxDatabase } from '@/services/offline/databases';
+import { Drafts } from '@/services/offline/Drafts';
+import { Outbox } from '@/services/offline/Outbox';
+import { OutboxTable } from '@/services/offline/OutboxTable';
+import { QueryPersister } from '@/services/offline/QueryPersister';
+
+import { sendLogWrite } from './sendLogWrite';
+import type { Account } from './useAccount';
+
+async function openCache(queryClient: QueryClient, userId: string): Promise<QueryPersister | null> {
+  // Another app version may expect other response shapes, so an upgrade discards the cache.
+  const owner = `${userId}@${Constants.expoConfig?.version}`;
+  try {
+    const persister = new QueryPersister(await openCacheDatabase(), queryClient, owner);
+    await persister.restoreQueries();
+    return persister;
+  } catch (error) {
+    console.warn('Opening the query cache failed. The app continues without it.', error);
+    return null;
+  }
+}
+
+async function openAccount(queryClient: QueryClient, userId: string): Promise<Account> {
+  const database = await openOutboxDatabase();
+  const outboxTable = new OutboxTable(database, userId);
+  const outbox = new Outbox(outboxTable, (entry) => sendLogWrite(queryClient, userId, entry));
+  const drafts = new Drafts(database, userId);
+  const [cache] = await Promise.all([
+    openCache(queryClient, userId),
+    outbox.loadEntries(),
+    drafts.loadDrafts(),
+  ]);
+
+  function close() {
+    outbox.close();
+    cache?.close();
+  }
+
+  async function eraseData() {
+    close();
+    await Promise.all([
+      outboxTable.deleteAllEntries(),
+      drafts.deleteAllDrafts(),
+      cache?.deleteAllQueries(),
+    ]);
+  }
+
+  return { userId, outbox, drafts, saveCache: () => void cache?.writeChanges(), close, eraseData };
+}
+
+/** Returns null until the stored data has loaded. A failure goes to the error boundary. */
+export function useOpenAccount(userId: string): Account | null {
+  const queryClient = useQueryClient();
+  const [account, setAccount] = useState<Account | null>(null);
+  const [error, setError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    const opening = openAccount(queryClient, userId);
+    opening.then(setAccount, setError);
+    return () => void opening.then((openedAccount) => openedAccount.close(), setError);
+  }, [queryClient, userId]);
+
+  if (error) throw error;
+  return account;
+}

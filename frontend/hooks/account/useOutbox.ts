@@ -1,0 +1,46 @@
+import { useStore } from 'zustand';
+
+import type { EpisodeListItem } from '@/services/api/generated';
+import { applyLogWrite, type LogChange, type LogValues } from '@/services/logs/logWrites';
+import type { OutboxEntry } from '@/services/offline/OutboxTable';
+
+import { useAccount } from './useAccount';
+
+// The query cache holds only what the server returned. These hooks apply the outbox on top of it
+// at render time, so a refetch cannot hide an unsent log.
+
+export function useOutboxEntries(): OutboxEntry[] {
+  return useStore(useAccount().outbox.store, (state) => state.entries);
+}
+
+export function useOutboxEntry(episodeId: number): OutboxEntry | undefined {
+  return useStore(useAccount().outbox.store, (state) =>
+    state.entries.find((entry) => entry.episode.id === episodeId),
+  );
+}
+
+export function useViewerLog(episode: EpisodeListItem): LogValues | null {
+  const entry = useOutboxEntry(episode.id);
+  return entry ? applyLogWrite(episode.viewer_log, entry) : episode.viewer_log;
+}
+
+/** The unsent changes to the logs of `userId`. Only the viewer has any. */
+export function useUnsentChanges(userId: string): LogChange[] {
+  const viewerId = useAccount().userId;
+  const entries = useOutboxEntries();
+  if (userId !== viewerId) return [];
+  return entries.map((entry) => ({
+    episode: entry.episode,
+    log: applyLogWrite(entry.episode.viewer_log, entry),
+  }));
+}
+
+/** The ids of episodes with an unsent save. */
+export function useUnsentSaveIds(): Set<number> {
+  const saves = useOutboxEntries().filter((entry) => entry.write !== null);
+  return new Set(saves.map((entry) => entry.episode.id));
+}
+
+export function useHasDraft(episodeId: number): boolean {
+  return useStore(useAccount().drafts.store, (drafts) => drafts[episodeId] !== undefined);
+}

@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getErrorMessage } from '@/services/api/errors';
+import { exportData } from '@/services/api/generated';
+import { useDependencies } from '@/services/platform/dependencies';
+import { showToast } from '@/services/platform/toasts';
+
+const EXPORT_TIMEOUT_MS = 2 * 60_000;
+const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
+
+export function useExport(format: keyof typeof MIME_TYPES) {
+  const { shareFile } = useDependencies();
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      // Decoding to text would drop the byte order mark, which spreadsheets need for accents.
+      const { data }: { data: unknown } = await exportData({
+        query: { format },
+        responseType: 'arraybuffer',
+        timeout: EXPORT_TIMEOUT_MS,
+      });
+      await shareFile({
+        name: `afterlisten.${format}`,
+        mimeType: MIME_TYPES[format],
+        content: data as ArrayBuffer,
+      });
+    },
+    onError: (error) => showToast('error', getErrorMessage('Couldn’t export your data', error)),
+  });
+  return { shareExport: () => mutate(), isExporting: isPending };
+}

@@ -1,0 +1,130 @@
+import { type QueryClient, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { getFeedEntry, listFeed, type LogEntry, type LogEvent } from '@/services/api/generated';
+import { flattenPages, type Page, type PagedData, updatePageItems } from '@/services/api/pages';
+import { findNewEntries, reconcileEntries } from '@/services/live/feedEntries';
+import { useConnectivityStore } from '@/stores/connectivityStore';
+
+import { getEpisodeKey } from './episodes';
+import { createPagedQuery, usePagedQuery } from './queryHelpers';
+
+const POLL_INTERVAL_MS = 60_000;
+
+/** The rows on screen. They are never refetched in the background, so they do not move. */
+const SHOWN_FEED_QUERY = {
+  ...createPagedQuery(['feed', 'shown'], 'pinned', (cursor, signal) =>
+    listFeed({ query: { cursor }, signal }),
+  ),
+  staleTime: ({ state }: { state: { data: unknown } }) => (state.data ? ('static' as const) : 0),
+};
+
+/** The server's current first page. Its entries that are not on screen are the "New posts". */
+const LATEST_PAGE_QUERY = queryOptions({
+  queryKey: ['feed', 'latest'],
+  meta: { retention: 'pinned' },
+  staleTime: 0,
+  async queryFn({ client, signal }) {
+    const latestPage = (await listFeed({ signal })).data;
+    updateShownEntries(client, (entries) => reconcileEntries(entries, latestPage));
+    return latestPage;
+  },
+});
+
+function updateShownEntries(
+  queryClient: QueryClient,
+  updateEntries: (entries: LogEntry[]) => LogEntry[],
+): void {
+  const { queryKey } = SHOWN_FEED_QUERY;
+  if (!queryClient.getQueryData(queryKey)) return;
+  // A running request for the next page would restore the pages as they were when it started.
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<PagedData<LogEntry>>(
+    queryKey,
+    (data) => data && updatePageItems(data, updateEntries),
+  );
+}
+
+function showPage(queryClient: QueryClient, page: Page<LogEntry>): void {
+  const { queryKey } = SHOWN_FEED_QUERY;
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, { pages: [page], pageParams: [null] });
+}
+
+/** Replaces the rows on screen with the server's first page. A failure leaves them as they are. */
+export async function refreshFeed(queryClient: QueryClient): Promise<void> {
+  const { queryKey } = LATEST_PAGE_QUERY;
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.prefetchQuery(LATEST_PAGE_QUERY);
+  const state = queryClient.getQueryState(queryKey);
+  if (state?.data && !state.error) showPage(queryClient, state.data);
+}
+
+export function removeFeedEntries(
+  queryClient: QueryClient,
+  shouldRemove: (entry: LogEntry) => boolean,
+): void {
+  const filterEntries = (entries: LogEntry[]) => entries.filter((entry) => !shouldRemove(entry));
+  updateShownEntries(queryClient, filterEntries);
+  queryClient.setQueryData(
+    LATEST_PAGE_QUERY.queryKey,
+    (page) => page && { ...page, items: filterEntries(page.items) },
+  );
+}
+
+async function reloadShownEntry(queryClient: QueryClient, logId: string): Promise<void> {
+  const shownPages = queryClient.getQueryData(SHOWN_FEED_QUERY.queryKey)?.pages ?? [];
+  if (!flattenPages(shownPages).some((entry) => entry.id === logId)) return;
+  const { data } = await getFeedEntry({ path: { log_id: logId }, throwOnError: false });
+  if (!data) return;
+  updateShownEntries(queryClient, (entries) =>
+    entries.map((entry) => (entry.id === logId ? data : entry)),
+  );
+}
+
+export function applyFeedEvent(queryClient: QueryClient, event: LogEvent): void {
+  if (event.type === 'log.deleted')
+    removeFeedEntries(queryClient, (entry) => entry.id === event.log_id);
+  if (event.type === 'log.updated') void reloadShownEntry(queryClient, event.log_id);
+  void queryClient.invalidateQueries({ queryKey: LATEST_PAGE_QUERY.queryKey });
+  void queryClient.invalidateQueries({
+    queryKey: getEpisodeKey(event.episode_id),
+    refetchType: 'none',
+  });
+}
+
+export function useFeed() {
+  const queryClient = useQueryClient();
+  const isLiveConnected = useConnectivityStore((state) => state.isLiveConnected);
+  const shownFeed = usePagedQuery(SHOWN_FEED_QUERY);
+  const { data: latestPage, error: latestPageError } = useQuery({
+    ...LATEST_PAGE_QUERY,
+    refetchInterval: isLiveConnected ? false : POLL_INTERVAL_MS,
+  });
+  const newEntries =
+    latestPage && shownFeed.items
+      ? findNewEntries(shownFeed.items, shownFeed.hasNextPage, latestPage)
+      : [];
+
+  return {
+    list: {
+      ...shownFeed,
+      error: shownFeed.error ?? (shownFeed.items ? latestPageError : null),
+      refetch: () => refreshFeed(queryClient),
+      refreshList: () => refreshFeed(queryClient),
+    },
+    newEntryCount: newEntries.length,
+    /** The whole first page is new, so later pages may hold more new entries. */
+    hasMoreNewEntries:
+      latestPage?.next_cursor != null && newEntries.length === latestPage.items.length,
+    showNewEntries: () => latestPage && showPage(queryClient, latestPage),
+  };
+}
+
+/** The newest feed entry of each episode. */
+export function useRecentlyLogged() {
+  const { data, error, isFetching, refetch } = useQuery(LATEST_PAGE_QUERY);
+  const items = data?.items.filter(
+    (entry) => entry === data.items.find((other) => other.episode_id === entry.episode_id),
+  );
+  return { items, error, isFetching, refetch };
+}

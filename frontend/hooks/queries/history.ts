@@ -1,0 +1,83 @@
+import { type QueryClient, type QueryKey, useQuery } from '@tanstack/react-query';
+
+import { useUnsentChanges } from '@/hooks/account/useOutbox';
+import { listLogYears, listUserLogs } from '@/services/api/generated';
+import { flattenPages, type Page, type PagedData } from '@/services/api/pages';
+import {
+  applyChangeToHistory,
+  getListenedYear,
+  type HistoryEntry,
+  type HistoryFilter,
+} from '@/services/logs/history';
+import type { LogChange } from '@/services/logs/logWrites';
+
+import { getUserKey } from './profiles';
+import {
+  createPagedQuery,
+  createQuery,
+  getUserRetention,
+  type PagedResult,
+  usePagedQuery,
+} from './queryHelpers';
+
+export const RECENT_FILTER: HistoryFilter = { sort: 'date' };
+export const FAVORITES_FILTER: HistoryFilter = { sort: 'date', favorite: true };
+
+function getHistoryKey(userId: string): QueryKey {
+  return [...getUserKey(userId), 'logs'];
+}
+
+export function createHistoryQuery(userId: string, filter: HistoryFilter) {
+  const isProfileTab = filter.sort === 'date' && filter.year === undefined;
+  const retention = isProfileTab ? getUserRetention(userId) : 'recent';
+  return createPagedQuery<Page<HistoryEntry>>(
+    [...getHistoryKey(userId), filter],
+    filter.q ? 'none' : retention,
+    (cursor, signal) =>
+      listUserLogs({ path: { user_id: userId }, query: { ...filter, cursor }, signal }),
+  );
+}
+
+export function useHistory(userId: string, filter: HistoryFilter): PagedResult<HistoryEntry> {
+  const { pages, ...result } = usePagedQuery(createHistoryQuery(userId, filter));
+  const unsentChanges = useUnsentChanges(userId);
+  if (!pages || unsentChanges.length === 0) return result;
+  const changedPages = unsentChanges.reduce(
+    (current, change) => applyChangeToHistory(current, change, filter),
+    pages,
+  );
+  return { ...result, items: flattenPages(changedPages) };
+}
+
+/** The years that have logs, newest first. */
+export function useLogYears(userId: string): number[] {
+  const { data } = useQuery(
+    createQuery([...getUserKey(userId), 'years'], getUserRetention(userId), (signal) =>
+      listLogYears({ path: { user_id: userId }, signal }),
+    ),
+  );
+  const unsentYears = useUnsentChanges(userId).flatMap(({ log }) =>
+    log ? getListenedYear(log) : [],
+  );
+  return [...new Set([...(data?.years ?? []), ...unsentYears])].sort(
+    (first, second) => second - first,
+  );
+}
+
+export function updateCachedHistory(
+  queryClient: QueryClient,
+  userId: string,
+  change: LogChange,
+): void {
+  const lists = queryClient.getQueriesData<PagedData<HistoryEntry>>({
+    queryKey: getHistoryKey(userId),
+  });
+  for (const [queryKey, data] of lists) {
+    if (!data) continue;
+    const filter = queryKey[queryKey.length - 1] as HistoryFilter;
+    queryClient.setQueryData(queryKey, {
+      ...data,
+      pages: applyChangeToHistory(data.pages, change, filter),
+    });
+  }
+}

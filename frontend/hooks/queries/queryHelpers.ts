@@ -1,0 +1,128 @@
+import {
+  infiniteQueryOptions,
+  type QueryKey,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { flattenPages, type Page, truncatePages } from '@/services/api/pages';
+import type { Retention } from '@/services/api/queryClient';
+import { getSession } from '@/stores/sessionStore';
+
+const UNPERSISTED_GC_TIME_MS = 5 * 60_000;
+const CATALOG_POLL_INTERVAL_MS = 1500;
+
+type Identified = { id: string | number };
+
+/** The part of a query result that loading and error states need. */
+export type LoadState = { error: Error | null; isFetching: boolean; refetch: () => unknown };
+
+export type ListResult<TItem> = LoadState & {
+  items: TItem[] | undefined;
+  isCatalogUnavailable?: boolean;
+};
+
+export type PagedResult<TItem> = ListResult<TItem> & {
+  hasNextPage: boolean;
+  isNextPageError: boolean;
+  fetchNextPage: () => void;
+  /** Reloads the first page and drops the others. */
+  refreshList: () => Promise<unknown>;
+};
+
+function getRetentionOptions(retention: Retention) {
+  return { meta: { retention }, ...(retention === 'none' && { gcTime: UNPERSISTED_GC_TIME_MS }) };
+}
+
+/** The viewer's own data is always available offline. */
+export function getUserRetention(userId: string): Retention {
+  return userId === getSession()?.userId ? 'pinned' : 'recent';
+}
+
+/** The server answers from its cache while it refreshes it, so ask again until it ends. */
+export function getCatalogPollInterval(
+  page: { is_refreshing?: boolean } | undefined,
+  error: Error | null,
+): number | false {
+  return page?.is_refreshing && !error ? CATALOG_POLL_INTERVAL_MS : false;
+}
+
+export function createQuery<TData>(
+  queryKey: QueryKey,
+  retention: Retention,
+  sendRequest: (signal: AbortSignal) => Promise<{ data: TData }>,
+) {
+  return queryOptions({
+    queryKey,
+    queryFn: async ({ signal }) => (await sendRequest(signal)).data,
+    ...getRetentionOptions(retention),
+  });
+}
+
+export function createPagedQuery<TPage extends Page<Identified>>(
+  queryKey: QueryKey,
+  retention: Retention,
+  sendRequest: (cursor: string | null, signal: AbortSignal) => Promise<{ data: TPage }>,
+) {
+  return infiniteQueryOptions({
+    queryKey,
+    queryFn: async ({ pageParam, signal }) => (await sendRequest(pageParam, signal)).data,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: TPage) => page.next_cursor,
+    ...getRetentionOptions(retention),
+  });
+}
+
+/** For a bounded list, which has one page. */
+export function useListQuery<TPage extends Page<unknown> & { catalog_unavailable?: boolean }>(
+  options: ReturnType<typeof createQuery<TPage>>,
+): ListResult<TPage['items'][number]> {
+  const { data, error, isFetching, refetch } = useQuery(options);
+  return {
+    items: data?.items,
+    isCatalogUnavailable: data?.catalog_unavailable,
+    error,
+    isFetching,
+    refetch,
+  };
+}
+
+export function usePagedQuery<TPage extends Page<Identified>>(
+  options: ReturnType<typeof createPagedQuery<TPage>>,
+): PagedResult<TPage['items'][number]> & { pages: TPage[] | undefined } {
+  const queryClient = useQueryClient();
+  const { data, error, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
+    useInfiniteQuery(options);
+
+  function refreshList() {
+    queryClient.setQueriesData({ queryKey: options.queryKey, exact: true }, (current) =>
+      truncatePages(current, 1),
+    );
+    return refetch();
+  }
+
+  return {
+    pages: data?.pages,
+    items: data && flattenPages(data.pages),
+    error,
+    isFetching,
+    hasNextPage,
+    isNextPageError: isFetchNextPageError,
+    fetchNextPage: () => void fetchNextPage({ cancelRefetch: false }),
+    refetch,
+    refreshList,
+  };
+}
+
+/** One state for content that comes from several queries. */
+export function combineLoadStates(
+  ...states: LoadState[]
+): LoadState & { refetch: () => Promise<unknown> } {
+  return {
+    error: states.find((state) => state.error)?.error ?? null,
+    isFetching: states.some((state) => state.isFetching),
+    refetch: () => Promise.all(states.map((state) => state.refetch())),
+  };
+}

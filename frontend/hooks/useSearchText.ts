@@ -1,0 +1,10 @@
+import { useState } from 'react';
+
+import { useDebouncedValue } from './useDebouncedValue';
+
+/** `text` is what the field shows. `query` is trimmed and debounced, and clears at once. */
+export function useSearchText() {
+  const [text, setText] = useState('');
+  const debouncedText = useDebouncedValue(text.trim());
+  return { text, setText, query: text.trim() === '' ? '' : debouncedText };
+}
