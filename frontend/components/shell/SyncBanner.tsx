@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useOutboxEntries } from '@/hooks/account/useOutbox';
+import { isRefusal } from '@/services/offline/OutboxTable';
+import { useIsOffline } from '@/stores/connectivityStore';
+import { ChevronRightIcon, CloudOffIcon } from '@/theme/icons';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/theme';
+import { formatCount } from '@/utils/format';
+
+/** Says when the app is offline, and links to the logs that have not reached the server. */
+export function SyncBanner() {
+  const styles = useStyles(themedStyles);
+  const isOffline = useIsOffline();
+  const unsentEntries = useOutboxEntries().filter((entry) => entry.status !== 'sending');
+  if (!isOffline && unsentEntries.length === 0) return null;
+
+  const refusedCount = unsentEntries.filter((entry) => isRefusal(entry.status)).length;
+  const color = refusedCount > 0 ? 'error' : 'warning';
+  const summary =
+    refusedCount > 0
+      ? `${formatCount(refusedCount, 'log')} couldn’t be saved`
+      : `${formatCount(unsentEntries.length, 'log')} to send`;
+  return (
+    <Row aria-live="polite" gap="lg" gutter style={styles.banner}>
+      {isOffline && (
+        <Row gap="sm">
+          <Icon icon={CloudOffIcon} size="sm" />
+          <Text variant="captionStrong" compact>
+            Offline
+          </Text>
+        </Row>
+      )}
+      {unsentEntries.length > 0 && (
+        <Touchable
+          label={summary}
+          onPress={() => router.navigate('/unsent')}
+          style={styles.shrinking}
+        >
+          <Row>
+            <Text variant="captionStrong" color={color} compact style={styles.shrinking}>
+              {summary}
+            </Text>
+            <Icon icon={ChevronRightIcon} size="sm" color={color} />
+          </Row>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  banner: {
+    minHeight: 30,
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    backgroundColor: colors.raised,
+  },
+  shrinking: { flexShrink: 1 },
+}));

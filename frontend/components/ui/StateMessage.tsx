@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { IconComponent } from '@/theme/icons';
+import { radii, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme';
+
+import { type Tone, TONES } from './Badge';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+export type StateMessageProps = {
+  icon: IconComponent;
+  title: string;
+  description: string;
+  tone?: Tone;
+  action?: { title: string; onPress: () => void; icon?: IconComponent; busy?: boolean };
+};
+
+/** An empty, error or offline state. */
+export function StateMessage({
+  icon,
+  title,
+  description,
+  tone = 'accent',
+  action,
+}: StateMessageProps) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <Column align="center" gap="lg" style={styles.container}>
+      <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+        <Icon icon={icon} size="xl" color={foreground} />
+      </View>
+      <Column gap="sm" style={styles.text}>
+        <Text role="heading" variant="heading" centered>
+          {title}
+        </Text>
+        <Text color="textSecondary" centered>
+          {description}
+        </Text>
+      </Column>
+      {action && <Button size="medium" {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  circle: {
+    width: 96,
+    height: 96,
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { width: '100%', maxWidth: 320 },
+});

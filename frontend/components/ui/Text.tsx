@@ -1,0 +1,50 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import {
+  COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  textVariants,
+} from '@/theme/typography';
+
+type Props = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+  /** Gives all digits one width, so that a changing number does not move its neighbours. */
+  tabular?: boolean;
+  /** Limits font scaling, for text in a container that cannot grow. */
+  compact?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  tabular,
+  compact,
+  style,
+  ...props
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={compact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        textVariants[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
