@@ -1,0 +1,1 @@
+export { QuickLogScreen as default } from '@/components/feed/QuickLogScreen';

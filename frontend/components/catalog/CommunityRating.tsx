@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import { RatingDistribution } from '@/components/stats/RatingDistribution';
+import { RatingBadge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Layout';
+import { RowGroup } from '@/components/ui/Panel';
+import { Placeholder, PlaceholderBlock } from '@/components/ui/Placeholder';
+import { Text } from '@/components/ui/Text';
+import type { EpisodeSummary } from '@/services/api/generated';
+import { radii, spacing } from '@/theme/metrics';
+import { formatCount, formatRating, joinDetails } from '@/utils/format';
+
+const CHART_HEIGHT = 52;
+const PANEL_HEIGHT = 104;
+
+type Props = { summary: EpisodeSummary; ownRating: number | null };
+
+export function CommunityRating({ summary, ownRating }: Props) {
+  const { avg_rating, rating_count, buckets, followed_avg_rating, followed_rating_count } = summary;
+  return (
+    <RowGroup role="region" aria-label="Community rating">
+      <Row gap="md" style={styles.community}>
+        <Column style={styles.average}>
+          <Text
+            variant="display"
+            color={avg_rating === null ? 'textTertiary' : 'text'}
+            aria-hidden={avg_rating === null}
+            compact
+          >
+            {avg_rating === null ? '–' : formatRating(avg_rating)}
+          </Text>
+          <Text variant="caption" color="textTertiary" compact>
+            {rating_count === 0 ? 'No ratings yet' : formatCount(rating_count, 'rating')}
+          </Text>
+        </Column>
+        <Column fill>
+          <RatingDistribution buckets={buckets} height={CHART_HEIGHT} ownRating={ownRating} />
+        </Column>
+      </Row>
+      {followed_avg_rating !== null && (
+        <Row gap="md" style={styles.followed}>
+          <Column fill>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails('People you follow', formatCount(followed_rating_count, 'rating'))}
+            </Text>
+          </Column>
+          <RatingBadge rating={followed_avg_rating} />
+        </Row>
+      )}
+    </RowGroup>
+  );
+}
+
+export function CommunityRatingPlaceholder() {
+  return (
+    <Placeholder>
+      <PlaceholderBlock height={PANEL_HEIGHT} radius={radii.lg} />
+    </Placeholder>
+  );
+}
+
+const styles = StyleSheet.create({
+  community: { paddingVertical: spacing.lg },
+  average: { minWidth: 76 },
+  followed: { paddingVertical: spacing.sm },
+});

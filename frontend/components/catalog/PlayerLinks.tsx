@@ -1,0 +1,30 @@
+import { ScrollView } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { getPlayerLinks } from '@/config/links';
+import { openLink } from '@/services/platform/links';
+import { ExternalLinkIcon } from '@/theme/icons';
+
+export function PlayerLinks({ itunesId }: { itunesId: number }) {
+  return (
+    <>
+      <SectionLabel title="Open in" />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row gap="sm" gutter>
+          {getPlayerLinks(itunesId).map(({ name, url }) => (
+            <Chip
+              key={name}
+              role="link"
+              icon={ExternalLinkIcon}
+              title={name}
+              label={`Open in ${name}`}
+              onPress={() => openLink(url)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+    </>
+  );
+}

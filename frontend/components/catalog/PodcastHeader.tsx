@@ -1,0 +1,65 @@
+import { Artwork } from '@/components/ui/Artwork';
+import { RatingBadge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Layout';
+import { Meter } from '@/components/ui/Meter';
+import { Text } from '@/components/ui/Text';
+import type { PodcastData } from '@/hooks/queries/podcasts';
+import type { PodcastSummary } from '@/services/api/generated';
+import { formatCount, formatNumber, formatRating } from '@/utils/format';
+
+import { Description } from './Description';
+
+type Props = { podcast: PodcastData; summary: PodcastSummary | undefined; isLoading: boolean };
+
+export function PodcastHeader({ podcast, summary, isLoading }: Props) {
+  return (
+    <Column gap="md" gutter>
+      <Row gap="lg">
+        <Artwork subject={podcast} size="card" />
+        <Column fill gap="xs">
+          <Text role="heading" variant="heading" numberOfLines={4}>
+            {podcast.title}
+          </Text>
+          {Boolean(podcast.author) && (
+            <Text color="textSecondary" numberOfLines={2}>
+              {podcast.author}
+            </Text>
+          )}
+          {summary && (
+            <Row gap="sm" wrap>
+              {summary.avg_rating !== null && <RatingBadge rating={summary.avg_rating} />}
+              <Text variant="caption" color="textSecondary">
+                {summary.rating_count > 0
+                  ? formatCount(summary.rating_count, 'rating')
+                  : 'No ratings yet'}
+              </Text>
+            </Row>
+          )}
+        </Column>
+      </Row>
+      <Description text={podcast.description} isLoading={isLoading} />
+      {summary && summary.episode_count > 0 && <ViewerProgress summary={summary} />}
+    </Column>
+  );
+}
+
+function ViewerProgress({ summary }: { summary: PodcastSummary }) {
+  const { viewer_log_count, viewer_avg_rating, episode_count } = summary;
+  return (
+    <Column gap="sm">
+      <Row spaceBetween wrap>
+        <Text
+          variant="caption"
+          color="textSecondary"
+        >{`You logged ${formatNumber(viewer_log_count)} of ${formatNumber(episode_count)}`}</Text>
+        {viewer_avg_rating !== null && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+          >{`Your average ${formatRating(viewer_avg_rating)}`}</Text>
+        )}
+      </Row>
+      <Meter label="Episodes logged" value={viewer_log_count} max={episode_count} />
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import { EpisodeRow, EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
+import { ContentSection } from '@/components/search/ContentSection';
+import { FIND_EPISODE_ACTION } from '@/components/search/searchActions';
+import { Screen } from '@/components/shell/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useNewEpisodes } from '@/hooks/queries/discovery';
+import { useListenLater } from '@/hooks/queries/listenLater';
+import { HeadphonesIcon, SearchIcon } from '@/theme/icons';
+
+/** The episodes that the user has most likely just heard. A row opens the Log Editor. */
+export function QuickLogScreen() {
+  const newEpisodes = useNewEpisodes();
+  const listenLater = useListenLater();
+  return (
+    <Screen
+      title="Log an episode"
+      actions={
+        <IconButton
+          icon={SearchIcon}
+          label="Search podcasts"
+          onPress={FIND_EPISODE_ACTION.onPress}
+        />
+      }
+    >
+      <PagedList
+        result={{
+          ...listenLater,
+          refreshList: () => Promise.all([listenLater.refreshList(), newEpisodes.refetch()]),
+        }}
+        placeholder={<EpisodeRowsPlaceholder count={2} />}
+        header={
+          <ContentSection
+            title="New from your shows"
+            result={newEpisodes}
+            placeholder={<EpisodeRowsPlaceholder count={4} />}
+            isCatalog
+          >
+            {(episodes) =>
+              episodes.map((episode) => (
+                <EpisodeRow key={episode.id} episode={episode} opensEditor />
+              ))
+            }
+          </ContentSection>
+        }
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && <SectionLabel title="Listen later" />}
+            <EpisodeRow episode={item} opensEditor />
+          </>
+        )}
+        empty={
+          newEpisodes.items?.length === 0 ? (
+            <StateMessage
+              icon={HeadphonesIcon}
+              title="What did you just hear?"
+              description="New episodes of shows you’ve logged appear here, with those you saved for later."
+              action={FIND_EPISODE_ACTION}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/shell/Screen';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListItem } from '@/components/ui/ListRow';
+import { IconTile, MenuRow } from '@/components/ui/MenuRow';
+import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import { RowGroup } from '@/components/ui/Panel';
+import { RowsPlaceholder } from '@/components/ui/Placeholder';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { useImports, useImportUpload } from '@/hooks/queries/imports';
+import type { ImportSummary } from '@/services/api/generated';
+import { useToday } from '@/stores/clockStore';
+import { CircleAlertIcon, UploadIcon } from '@/theme/icons';
+import { spacing } from '@/theme/metrics';
+import { formatDay } from '@/utils/dates';
+import { formatNumber, joinDetails } from '@/utils/format';
+
+import { IMPORT_SOURCES } from './importTexts';
+
+export function ImportStartScreen() {
+  const imports = useImports();
+  const { uploadFile, isUploading, errorMessage } = useImportUpload();
+  return (
+    <Screen title="Import history">
+      <PagedList
+        result={imports}
+        placeholder={<RowsPlaceholder count={1} />}
+        empty={null}
+        header={<ImportInstructions />}
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && <SectionLabel title="Your imports" />}
+            <PastImportRow summary={item} />
+          </>
+        )}
+      />
+      <ScreenFooter>
+        {errorMessage && <Notice icon={CircleAlertIcon} tone="error" message={errorMessage} />}
+        <Button title="Choose a file" icon={UploadIcon} busy={isUploading} onPress={uploadFile} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+function ImportInstructions() {
+  return (
+    <Column gap="lg" gutter>
+      <Text color="textSecondary">
+        Bring in what you’ve already heard. You’ll see a preview before anything is logged.
+      </Text>
+      <RowGroup>
+        {Object.values(IMPORT_SOURCES).map(({ name, icon, instructions }) => (
+          <Row key={name} gap="md" align="flex-start" style={styles.source}>
+            <IconTile icon={icon} />
+            <Column fill>
+              <Text variant="bodyStrong">{name}</Text>
+              <Text color="textSecondary">{instructions}</Text>
+            </Column>
+          </Row>
+        ))}
+      </RowGroup>
+    </Column>
+  );
+}
+
+function PastImportRow({ summary }: { summary: ImportSummary }) {
+  const { name, icon } = IMPORT_SOURCES[summary.source];
+  const statusTexts = {
+    preview: 'Not started',
+    running: 'Tap to resume',
+    completed: `${formatNumber(summary.imported_count)} imported`,
+  };
+  return (
+    <ListItem>
+      <MenuRow
+        icon={icon}
+        title={name}
+        description={joinDetails(
+          formatDay(summary.created_at, useToday()),
+          statusTexts[summary.status],
+        )}
+        onPress={() => router.navigate(`/imports/${summary.id}`)}
+      />
+    </ListItem>
+  );
+}
+
+const styles = StyleSheet.create({ source: { paddingVertical: spacing.md } });

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+
+import { EpisodeTitles } from '@/components/catalog/EpisodeTitles';
+import { Artwork } from '@/components/ui/Artwork';
+import { Badge } from '@/components/ui/Badge';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { HistoryEntry } from '@/services/logs/history';
+import { useToday } from '@/stores/clockStore';
+import { formatDate, formatDay } from '@/utils/dates';
+import { joinDetails, joinLabels } from '@/utils/format';
+
+import { describeLogMarks, LogMarks, useUnsentBadge } from './LogMarks';
+import { useSpoilerCover } from './SpoilerCover';
+
+type Props = {
+  entry: HistoryEntry;
+  isOwn: boolean;
+  /** Under a month's heading, the day leads the row. Otherwise the date is in the caption. */
+  hasDayColumn?: boolean;
+};
+
+export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
+  const { episode, listened_on } = entry;
+  const { openEpisode } = useAppNavigation();
+  const day = formatDay(listened_on, useToday());
+  const unsentBadge = useUnsentBadge(episode.id);
+  const badge = isOwn ? unsentBadge : null;
+  const { isCovered, visibleReview } = useSpoilerCover(entry, episode);
+  const excerpt = isCovered ? 'Review contains spoilers' : visibleReview?.replace(/\s+/g, ' ');
+
+  return (
+    <ListRow
+      label={joinLabels(
+        episode.title,
+        episode.podcast_title,
+        day,
+        describeLogMarks(entry),
+        badge?.title,
+        excerpt,
+      )}
+      onPress={() => openEpisode(episode)}
+    >
+      {hasDayColumn && (
+        <Column align="center" style={styles.day}>
+          <Text variant="heading" compact>
+            {formatDate(listened_on, 'd')}
+          </Text>
+          <Text variant="label" color="textTertiary" compact>
+            {formatDate(listened_on, 'EEE')}
+          </Text>
+        </Column>
+      )}
+      <Artwork subject={episode} size={hasDayColumn ? 'compact' : 'row'} />
+      <EpisodeTitles episode={episode} caption={joinDetails(!hasDayColumn && day, excerpt)} />
+      {badge ? <Badge {...badge} /> : <LogMarks log={entry} />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ day: { minWidth: 30 } });

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/shell/Screen';
+import { ARTWORK_SIZES } from '@/components/ui/Artwork';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { NothingFound } from '@/components/ui/NothingFound';
+import { PagedList } from '@/components/ui/PagedList';
+import { RowsPlaceholder } from '@/components/ui/Placeholder';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useHistory, useLogYears } from '@/hooks/queries/history';
+import { useProfile } from '@/hooks/queries/profiles';
+import { useSearchText } from '@/hooks/useSearchText';
+import type { HistoryEntry, HistorySort } from '@/services/logs/history';
+import { ArrowDownWideNarrowIcon, SearchIcon, XIcon } from '@/theme/icons';
+import { GUTTER, spacing } from '@/theme/metrics';
+import { formatDate } from '@/utils/dates';
+
+import { HistoryRow } from './HistoryRow';
+import { NoLogsMessage } from './NoLogsMessage';
+
+function getMonthKey(entry: HistoryEntry | undefined): string | undefined {
+  return entry?.listened_on.slice(0, 'YYYY-MM'.length);
+}
+
+export function HistoryScreen({ userId }: { userId: string }) {
+  const isOwn = useAccount().userId === userId;
+  const handle = useProfile(userId).data?.handle;
+  const [year, setYear] = useState<number>();
+  const [sort, setSort] = useState<HistorySort>('date');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const search = useSearchText();
+  const filter = { sort, year, q: search.query || undefined };
+  const history = useHistory(userId, filter);
+  const yearOptions = [undefined, ...useLogYears(userId)].map((value) => ({
+    value,
+    title: String(value ?? 'All'),
+  }));
+  const isSortedByDate = sort === 'date';
+
+  function toggleSearch() {
+    search.setText('');
+    setIsSearchOpen(!isSearchOpen);
+  }
+
+  return (
+    <Screen
+      title={isOwn || !handle ? 'History' : `${handle}’s history`}
+      actions={
+        <IconButton
+          icon={isSearchOpen ? XIcon : SearchIcon}
+          label={isSearchOpen ? 'Close search' : 'Search history'}
+          onPress={toggleSearch}
+        />
+      }
+    >
+      {isSearchOpen && (
+        <Column gutter style={styles.search}>
+          <SearchField
+            placeholder="Titles and reviews"
+            value={search.text}
+            onChangeText={search.setText}
+            autoFocus
+          />
+        </Column>
+      )}
+      <Row gap="sm" style={styles.filters}>
+        <ChipGroup label="Year" options={yearOptions} value={year} onChange={setYear} />
+        <Chip
+          icon={ArrowDownWideNarrowIcon}
+          title={isSortedByDate ? 'Date' : 'Rating'}
+          label={`Sorted by ${sort}`}
+          accessibilityHint="Changes the order"
+          onPress={() => setSort(isSortedByDate ? 'rating' : 'date')}
+        />
+      </Row>
+      <PagedList
+        // Another filter starts at the top.
+        key={JSON.stringify(filter)}
+        result={history}
+        placeholder={<RowsPlaceholder count={8} image={ARTWORK_SIZES.compact} />}
+        empty={
+          filter.q || year ? (
+            <NothingFound description="No log matches these filters." />
+          ) : (
+            <NoLogsMessage isOwn={isOwn} />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <>
+            {isSortedByDate && getMonthKey(item) !== getMonthKey(history.items?.[index - 1]) && (
+              <SectionLabel title={formatDate(item.listened_on, 'MMMM yyyy')} />
+            )}
+            <HistoryRow entry={item} isOwn={isOwn} hasDayColumn={isSortedByDate} />
+          </>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: spacing.sm },
+  filters: { paddingRight: GUTTER },
+});

@@ -1,0 +1,56 @@
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import { useHasDraft, useOutboxEntry, useViewerLog } from '@/hooks/account/useOutbox';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { EpisodeListItem } from '@/services/api/generated';
+import { isRefusal } from '@/services/offline/OutboxTable';
+import { useToday } from '@/stores/clockStore';
+import { PlusIcon } from '@/theme/icons';
+import { formatDay } from '@/utils/dates';
+import { joinDetails } from '@/utils/format';
+
+import { LogMarks, UnsentBadge } from './LogMarks';
+import { UnsentLogCard } from './UnsentLogCard';
+
+/** The viewer's log on Episode, or the button that creates it. */
+export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
+  const { openLogEditor } = useAppNavigation();
+  const today = useToday();
+  const log = useViewerLog(episode);
+  const entry = useOutboxEntry(episode.id);
+  const draftNote = useHasDraft(episode.id) && (
+    <Text variant="caption" color="textSecondary" centered={!log}>
+      You have an unsaved draft
+    </Text>
+  );
+
+  if (entry && isRefusal(entry.status)) return <UnsentLogCard entry={entry} />;
+  if (!log) {
+    return (
+      <Column gap="sm">
+        <Button title="Log" icon={PlusIcon} onPress={() => openLogEditor(episode)} />
+        {draftNote}
+      </Column>
+    );
+  }
+  return (
+    <Panel role="region" aria-label="Your log" tone="accent">
+      <Row gap="sm" spaceBetween wrap>
+        <Text variant="label" color="textSecondary">
+          {joinDetails('Your log', formatDay(log.listened_on, today))}
+        </Text>
+        <LogMarks log={log} />
+      </Row>
+      {log.review !== null && <Text>{log.review}</Text>}
+      <Row gap="sm">
+        <Row fill gap="sm" wrap>
+          <UnsentBadge episodeId={episode.id} />
+          {draftNote}
+        </Row>
+        <Button title="Edit log" size="small" onPress={() => openLogEditor(episode)} />
+      </Row>
+    </Panel>
+  );
+}

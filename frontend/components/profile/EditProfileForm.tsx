@@ -1,0 +1,41 @@
+import { FormLayout } from '@/components/shell/FormLayout';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useProfileForm } from '@/hooks/forms/useProfileForm';
+import type { UserProfile } from '@/services/api/generated';
+import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH } from '@/services/api/limits';
+
+export function EditProfileForm({ profile }: { profile: UserProfile }) {
+  const { control, canSave, isSaving, saveProfile } = useProfileForm(profile);
+  return (
+    <FormLayout
+      submitButton={
+        <Button title="Save" disabled={!canSave} busy={isSaving} onPress={saveProfile} />
+      }
+    >
+      <Column align="center" gap="sm">
+        <Avatar user={profile} size="large" />
+        <Text color="textTertiary">{`@${profile.handle}`}</Text>
+      </Column>
+      <FormTextField
+        control={control}
+        name="display_name"
+        label="Display name"
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        control={control}
+        name="bio"
+        label="Bio"
+        placeholder="What do you listen to?"
+        maxLength={MAX_BIO_LENGTH}
+        multiline
+      />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import { type Href, router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFollow } from '@/hooks/queries/follows';
+import type { UserProfile } from '@/services/api/generated';
+import { spacing } from '@/theme/metrics';
+import { formatNumber, pluralizeNoun } from '@/utils/format';
+
+export function ProfileCounts({ profile }: { profile: UserProfile }) {
+  const [{ id, log_count, follower_count, following_count }] = useFollow(profile);
+  return (
+    <Row wrap style={styles.counts}>
+      <CountLink
+        count={log_count}
+        noun={pluralizeNoun('log', log_count)}
+        href={`/user/${id}/history`}
+      />
+      <CountLink
+        count={follower_count}
+        noun={pluralizeNoun('follower', follower_count)}
+        href={`/user/${id}/followers`}
+      />
+      <CountLink count={following_count} noun="following" href={`/user/${id}/following`} />
+    </Row>
+  );
+}
+
+function CountLink({ count, noun, href }: { count: number; noun: string; href: Href }) {
+  return (
+    <Touchable label={`${formatNumber(count)} ${noun}`} onPress={() => router.navigate(href)}>
+      <Text color="textSecondary">
+        <Text variant="bodyStrong">{formatNumber(count)}</Text> {noun}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ counts: { columnGap: spacing.lg } });

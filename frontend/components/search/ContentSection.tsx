@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CatalogNotice } from '@/components/catalog/CatalogNotice';
+import { LoadFailureNotice } from '@/components/ui/LoadFailure';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { ListResult } from '@/hooks/queries/queryHelpers';
+
+type Props<TItem> = {
+  title: string;
+  result: ListResult<TItem>;
+  placeholder: ReactNode;
+  isCatalog?: boolean;
+  children: (items: TItem[]) => ReactNode;
+};
+
+/** A titled list that loads and fails on its own, and is hidden when it has no items. */
+export function ContentSection<TItem>({
+  title,
+  result,
+  placeholder,
+  isCatalog,
+  children,
+}: Props<TItem>) {
+  const { items, error, isCatalogUnavailable } = result;
+  if (items?.length === 0 && !isCatalogUnavailable) return null;
+  return (
+    <View role="region" aria-label={title}>
+      <SectionLabel title={title} />
+      {items && isCatalog && (
+        <CatalogNotice state={result} isCatalogUnavailable={isCatalogUnavailable} />
+      )}
+      {items && children(items)}
+      {!items && (error ? <LoadFailureNotice state={result} isCatalog={isCatalog} /> : placeholder)}
+    </View>
+  );
+}

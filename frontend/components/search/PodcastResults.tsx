@@ -1,0 +1,55 @@
+import { EpisodeRow, EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
+import { PodcastRow } from '@/components/catalog/PodcastRow';
+import { ScrollArea } from '@/components/ui/List';
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { NothingFound } from '@/components/ui/NothingFound';
+import { combineLoadStates } from '@/hooks/queries/queryHelpers';
+import { useEpisodeSearch, usePodcastSearch } from '@/hooks/queries/search';
+
+import { ContentSection } from './ContentSection';
+import { ExpandableRows } from './ExpandableRows';
+
+const COLLAPSED_PODCAST_COUNT = 5;
+
+export function PodcastResults({ query }: { query: string }) {
+  const podcasts = usePodcastSearch(query);
+  const episodes = useEpisodeSearch(query);
+  const sections = [podcasts, episodes];
+
+  if (sections.every(({ items, error }) => !items && error)) {
+    return (
+      <ScrollArea>
+        <LoadFailure state={combineLoadStates(...sections)} isCatalog />
+      </ScrollArea>
+    );
+  }
+  return (
+    <ScrollArea>
+      <ContentSection
+        title="Podcasts"
+        result={podcasts}
+        placeholder={<EpisodeRowsPlaceholder count={4} />}
+        isCatalog
+      >
+        {(items) => (
+          <ExpandableRows collapsedCount={COLLAPSED_PODCAST_COUNT}>
+            {items.map((podcast) => (
+              <PodcastRow key={podcast.id} podcast={podcast} />
+            ))}
+          </ExpandableRows>
+        )}
+      </ContentSection>
+      <ContentSection
+        title="Episodes"
+        result={episodes}
+        placeholder={<EpisodeRowsPlaceholder count={3} />}
+        isCatalog
+      >
+        {(items) => items.map((episode) => <EpisodeRow key={episode.id} episode={episode} />)}
+      </ContentSection>
+      {sections.every(({ items }) => items?.length === 0) && (
+        <NothingFound description="Check the spelling, or try a host or guest’s name." />
+      )}
+    </ScrollArea>
+  );
+}
