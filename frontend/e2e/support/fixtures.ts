@@ -1,0 +1,66 @@
+import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
+
+import { SESSION_KEY } from '@/services/auth/sessionStorage';
+
+import { installPreview } from './preview';
+import { type DevServer, startDevServer } from './server';
+import { signInUser, type TestUser } from './users';
+
+type Fixtures = {
+  createUser: (handle?: string, displayName?: string) => Promise<TestUser>;
+  /** A new user with no logs or follows. */
+  user: TestUser;
+  /** Opens a page with storage of its own, like a second phone. */
+  openDevice: () => Promise<Page>;
+};
+
+/** Launches the app with `user`'s session already in the secure store. */
+export async function launchApp(page: Page, user: TestUser, path = '/'): Promise<void> {
+  // Any file of the preview gives access to its storage without starting the app.
+  await page.goto('/metadata.json');
+  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+    key: SESSION_KEY,
+    value: JSON.stringify(user.session),
+  });
+  await page.goto(path);
+}
+
+export const test = base.extend<Fixtures, { server: DevServer }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
+    async ({}, provide) => {
+      const server = await startDevServer();
+      await provide(server);
+      await server.stopServer();
+    },
+    { scope: 'worker' },
+  ],
+
+  async context({ context, server }, provide) {
+    const uncaughtErrors: Error[] = [];
+    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+    await installPreview(context, server.url);
+    await provide(context);
+    await server.setCatalogFault('none');
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  async createUser({ server }, provide) {
+    await provide((handle, displayName) => signInUser(server.url, handle, displayName));
+  },
+
+  async user({ createUser }, provide) {
+    await provide(await createUser());
+  },
+
+  async openDevice({ browser, server }, provide) {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await installPreview(context, server.url);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,30 @@
+import type { Locator, Page } from '@playwright/test';
+
+type Scope = Page | Locator;
+
+export function getButton(scope: Scope, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(scope: Scope, name: string | RegExp): Locator {
+  return scope.getByRole('heading', { name, exact: true });
+}
+
+/** Screens behind the current one stay mounted, so only visible text counts. */
+export function getText(scope: Scope, text: string | RegExp): Locator {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** The list row or feed card that contains `text`. */
+export function getRow(scope: Scope, text: string | RegExp): Locator {
+  return scope.getByRole('article').filter({ hasText: text });
+}
+
+/** Selects a tab of the tab bar or a segment. */
+export function selectTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export function answerDialog(page: Page, buttonName: string): Promise<void> {
+  return getButton(page.getByRole('dialog'), buttonName).click();
+}
