@@ -1,0 +1,38 @@
+const PLATFORM_INDEPENDENT_TESTS =
+  '/__tests__/(utils|theme|stores|services/(api|catalog|live|logs|offline))/';
+
+// Name prefixes of the packages that publish ES modules, Flow or JSX.
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify',
+  'lucide-react-native',
+  'victory',
+  'd3-',
+  'internmap',
+];
+
+function createProject(platform, testPathIgnorePatterns = []) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: [`<rootDir>/__tests__/**/*.test?(.${platform}).ts?(x)`],
+    testPathIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
+  // React Native loads modules lazily, so with a cold cache Babel runs inside the first test.
+  testTimeout: 120_000,
+};
