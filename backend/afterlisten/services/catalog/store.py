@@ -45,7 +45,8 @@ def build_upsert(model: type[Podcast | Episode], record_type: type[CatalogRecord
 
 
 UPSERT_PODCAST = build_upsert(Podcast, PodcastRecord)
-UPSERT_EPISODE = build_upsert(Episode, EpisodeRecord)
+# With RETURNING, SQLAlchemy sends many rows in one statement instead of one statement per row.
+UPSERT_EPISODE = build_upsert(Episode, EpisodeRecord).returning(Episode.id)
 # The row has no description, so it is stale from the start and never replaces a stored row.
 INSERT_PARTIAL_PODCAST = insert(Podcast).values(cached_at=MIN_TIMESTAMP).on_conflict_do_nothing()
 
