@@ -12,7 +12,7 @@ import type { TestUser } from './users';
 const DAILY_PODCAST_TITLE = 'The Daily Detour';
 
 // The tests of one worker share a server, so each takes episodes that no earlier test has used.
-let unusedEpisodesCursor: string | null = null;
+const usedEpisodeIds = new Set<number>();
 
 export async function findPodcast({ client }: TestUser, title = DAILY_PODCAST_TITLE) {
   const { data } = await searchPodcasts({ client, query: { q: title } });
@@ -22,15 +22,24 @@ export async function findPodcast({ client }: TestUser, title = DAILY_PODCAST_TI
 }
 
 /** Returns an episode that has no ratings and that no other test uses. */
-export async function takeUnratedEpisode(user: TestUser): Promise<EpisodeListItem> {
+export async function takeUnratedEpisode(
+  user: TestUser,
+  cursor?: string,
+): Promise<EpisodeListItem> {
   const { data } = await listPodcastEpisodes({
     client: user.client,
     path: { podcast_id: (await findPodcast(user)).id },
-    query: { sort: 'oldest', max: 1, cursor: unusedEpisodesCursor },
+    query: { sort: 'oldest', cursor },
   });
-  unusedEpisodesCursor = data.next_cursor;
-  const [episode] = data.items;
-  return episode?.rating_count === 0 ? episode : takeUnratedEpisode(user);
+  const episode = data.items.find(
+    (item) => item.rating_count === 0 && !usedEpisodeIds.has(item.id),
+  );
+  if (!episode) {
+    if (data.next_cursor === null) throw new Error('Every unrated episode is in usedEpisodeIds.');
+    return takeUnratedEpisode(user, data.next_cursor);
+  }
+  usedEpisodeIds.add(episode.id);
+  return episode;
 }
 
 /** Saves a log through the API, as another device would. */

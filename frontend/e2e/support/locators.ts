@@ -2,6 +2,11 @@ import type { Locator, Page } from '@playwright/test';
 
 type Scope = Page | Locator;
 
+// An unselected tab is covered and aria-hidden, which Playwright counts as visible. Unlike an
+// aria-hidden label on the current screen, it contains a heading or a button.
+const OUTSIDE_UNSELECTED_TABS =
+  'xpath=self::*[not(ancestor::*[@aria-hidden="true"][.//*[@role="heading" or @role="button"]])]';
+
 export function getButton(scope: Scope, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -10,9 +15,12 @@ export function getHeading(scope: Scope, name: string | RegExp): Locator {
   return scope.getByRole('heading', { name, exact: true });
 }
 
-/** Screens behind the current one stay mounted, so only visible text counts. */
+/** Screens behind the current one and in other tabs stay mounted. Their text is excluded. */
 export function getText(scope: Scope, text: string | RegExp): Locator {
-  return scope.getByText(text, { exact: true }).filter({ visible: true });
+  return scope
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .locator(OUTSIDE_UNSELECTED_TABS);
 }
 
 /** The list row or feed card that contains `text`. */
