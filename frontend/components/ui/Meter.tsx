@@ -29,6 +29,6 @@ const themedStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: METER_HEIGHT,
     borderRadius: radii.full,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.chart,
   },
 }));

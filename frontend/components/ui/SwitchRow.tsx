@@ -39,7 +39,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: Props) {
 
 const themedStyles = createThemedStyles((colors) => ({
   track: { padding: 2, borderRadius: radii.full, backgroundColor: colors.inputBorder },
-  checkedTrack: { backgroundColor: colors.chart },
+  checkedTrack: { backgroundColor: colors.switchTrack },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
