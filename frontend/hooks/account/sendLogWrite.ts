@@ -24,7 +24,7 @@ export async function sendLogWrite(
   queryClient: QueryClient,
   userId: string,
   entry: OutboxEntry,
-): Promise<void> {
+): Promise<LogRecord | null> {
   const { episode } = entry;
   const log = await requestLogWrite(entry);
   const change = { episode, log };
@@ -50,4 +50,5 @@ export async function sendLogWrite(
   for (const queryKey of affectedKeys) {
     void queryClient.invalidateQueries({ queryKey, predicate: isRefetchable });
   }
+  return log;
 }

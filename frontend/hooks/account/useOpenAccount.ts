@@ -2,10 +2,14 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { useEffect, useState } from 'react';
 
-import { openCacheDatabase, openOutboxDatabase } from '@/services/offline/databases';
+import {
+  clearCacheDatabase,
+  openCacheDatabase,
+  openOutboxDatabase,
+} from '@/services/offline/databases';
 import { Drafts } from '@/services/offline/Drafts';
 import { Outbox } from '@/services/offline/Outbox';
-import { OutboxTable } from '@/services/offline/OutboxTable';
+import { type OutboxEntry, OutboxTable } from '@/services/offline/OutboxTable';
 import { QueryPersister } from '@/services/offline/QueryPersister';
 
 import { sendLogWrite } from './sendLogWrite';
@@ -27,13 +31,24 @@ async function openCache(queryClient: QueryClient, userId: string): Promise<Quer
 async function openAccount(queryClient: QueryClient, userId: string): Promise<Account> {
   const database = await openOutboxDatabase();
   const outboxTable = new OutboxTable(database, userId);
-  const outbox = new Outbox(outboxTable, (entry) => sendLogWrite(queryClient, userId, entry));
+  const outbox = new Outbox(outboxTable, sendWrite);
   const drafts = new Drafts(database, userId);
   const [cache] = await Promise.all([
     openCache(queryClient, userId),
     outbox.loadEntries(),
     drafts.loadDrafts(),
   ]);
+
+  function saveCache() {
+    void cache?.writeChanges();
+  }
+
+  async function sendWrite(entry: OutboxEntry) {
+    const log = await sendLogWrite(queryClient, userId, entry);
+    // The entry is deleted next, which leaves the cache with the phone's only copy of the log.
+    saveCache();
+    return log;
+  }
 
   function close() {
     outbox.close();
@@ -45,11 +60,11 @@ async function openAccount(queryClient: QueryClient, userId: string): Promise<Ac
     await Promise.all([
       outboxTable.deleteAllEntries(),
       drafts.deleteAllDrafts(),
-      cache?.deleteAllQueries(),
+      cache ? cache.deleteAllQueries() : clearCacheDatabase(),
     ]);
   }
 
-  return { userId, outbox, drafts, saveCache: () => void cache?.writeChanges(), close, eraseData };
+  return { userId, outbox, drafts, saveCache, close, eraseData };
 }
 
 /** Returns null until the stored data has loaded. A failure goes to the error boundary. */

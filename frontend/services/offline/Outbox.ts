@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { getErrorKind, getRetryAfterMs } from '@/services/api/errors';
-import type { EpisodeListItem, LogWrite } from '@/services/api/generated';
+import type { EpisodeListItem, LogRecord, LogWrite } from '@/services/api/generated';
 import { mergeLogWrites } from '@/services/logs/logWrites';
 import { getBackoffDelay, TaskQueue } from '@/utils/async';
 
@@ -16,16 +16,19 @@ export class Outbox {
   readonly store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
 
   private readonly storageQueue = new TaskQueue();
-  private readonly sendQueue = new TaskQueue();
+  private readonly flushQueue = new TaskQueue();
+  /** By episode id. Requests for one episode never overlap, so they reach the server in order. */
+  private readonly requestQueues = new Map<number, TaskQueue>();
   private queuedFlush: Promise<void> | null = null;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private retryCount = 0;
   private rateLimitedUntil = 0;
   private isClosed = false;
 
+  /** `sendWrite` resolves to the log that the server holds afterwards. */
   constructor(
     private readonly table: OutboxTable,
-    private readonly sendWrite: (entry: OutboxEntry) => Promise<void>,
+    private readonly sendWrite: (entry: OutboxEntry) => Promise<LogRecord | null>,
   ) {}
 
   get entries(): OutboxEntry[] {
@@ -39,27 +42,28 @@ export class Outbox {
   /** Resolves once `write` is durable. A null `write` deletes the log. */
   enqueueLogWrite(episode: EpisodeListItem, write: LogWrite | null): Promise<void> {
     return this.storageQueue.addTask(async () => {
-      const previous = this.entries.find((entry) => entry.episode.id === episode.id);
+      const previous = this.findEpisodeEntry(episode.id);
       const mergedWrite = previous ? mergeLogWrites(previous.write, write) : write;
       const newEntry = await this.table.replaceEntry(episode, mergedWrite);
       const otherEntries = this.entries.filter((entry) => entry.episode.id !== episode.id);
       this.store.setState({ entries: [...otherEntries, newEntry] });
-      void this.sendNewEntry(newEntry.id);
+      void this.sendNewEntry(newEntry);
     });
   }
 
   /** Sends all waiting entries in order. Calls made before that run starts share it. */
   flushEntries(): Promise<void> {
-    this.queuedFlush ??= this.sendQueue.addTask(() => {
+    this.queuedFlush ??= this.flushQueue.addTask(() => {
       this.queuedFlush = null;
-      return this.sendEntries(this.entries.map((entry) => entry.id));
+      return this.sendEntries(this.entries);
     });
     return this.queuedFlush;
   }
 
   async removeEntry(entryId: number): Promise<void> {
-    await this.table.deleteEntry(entryId);
+    // A sent write is already in the query cache, and would count twice while the row is deleted.
     this.store.setState({ entries: this.entries.filter((entry) => entry.id !== entryId) });
+    await this.table.deleteEntry(entryId);
   }
 
   /** Stops sending. The stored entries are kept for the account's next session. */
@@ -68,37 +72,64 @@ export class Outbox {
     clearTimeout(this.retryTimer);
   }
 
-  // Earlier entries have already failed once, and retrying them first would delay this one.
-  private async sendNewEntry(entryId: number): Promise<void> {
-    const badgeTimer = setTimeout(() => this.setStatus(entryId, 'pending'), PENDING_BADGE_DELAY_MS);
-    await this.sendQueue.addTask(() => this.sendEntries([entryId]));
+  private findEpisodeEntry(episodeId: number): OutboxEntry | undefined {
+    return this.entries.find((entry) => entry.episode.id === episodeId);
+  }
+
+  // It does not join the flush, where each earlier entry may take a full timeout to fail again.
+  private async sendNewEntry(entry: OutboxEntry): Promise<void> {
+    const badgeTimer = setTimeout(
+      () => this.setStatus(entry.id, 'pending'),
+      PENDING_BADGE_DELAY_MS,
+    );
+    await this.sendEntries([entry]);
     clearTimeout(badgeTimer);
   }
 
-  private async sendEntries(entryIds: number[]): Promise<void> {
-    for (const entryId of entryIds) {
-      const entry = this.entries.find(({ id }) => id === entryId);
-      if (entry && !isRefusal(entry.status) && !this.isClosed) await this.sendEntry(entry);
+  private async sendEntries(entries: OutboxEntry[]): Promise<void> {
+    for (const { id, episode } of entries) {
+      const requestQueue = this.requestQueues.get(episode.id) ?? new TaskQueue();
+      this.requestQueues.set(episode.id, requestQueue);
+      try {
+        await requestQueue.addTask(() => this.sendEntry(id));
+      } catch (error) {
+        console.warn(`Storing the result of outbox entry ${id} failed.`, error);
+      }
     }
     this.scheduleRetry();
   }
 
-  private async sendEntry(entry: OutboxEntry): Promise<void> {
+  private async sendEntry(entryId: number): Promise<void> {
+    const entry = this.entries.find(({ id }) => id === entryId);
+    if (!entry || isRefusal(entry.status) || this.isClosed) return;
     if (Date.now() < this.rateLimitedUntil) {
       this.setStatus(entry.id, 'pending');
       return;
     }
-    try {
-      await this.sendWrite(entry);
-      // An edit made during the request has a new id, so it stays in the outbox.
-      await this.removeEntry(entry.id);
-    } catch (error) {
-      const kind = getErrorKind(error);
-      const retryAfterMs = getRetryAfterMs(error);
-      if (retryAfterMs) this.rateLimitedUntil = Date.now() + retryAfterMs;
-      this.setStatus(entry.id, isRefusal(kind) ? kind : 'pending');
-      if (isRefusal(kind)) await this.table.markRefused(entry.id, kind);
-    }
+    await this.sendWrite(entry).then(
+      (storedLog) => this.handleSuccess(entry, storedLog),
+      (error: unknown) => this.handleFailure(entry, error),
+    );
+  }
+
+  private handleSuccess(entry: OutboxEntry, storedLog: LogRecord | null): Promise<void> {
+    return this.storageQueue.addTask(async () => {
+      const latestEntry = this.findEpisodeEntry(entry.episode.id) ?? entry;
+      if (latestEntry.id === entry.id) return this.removeEntry(entry.id);
+
+      // An edit replaced the entry during the request. It now applies on top of `storedLog`.
+      const episode = { ...latestEntry.episode, viewer_log: storedLog };
+      this.updateEntry({ ...latestEntry, episode });
+      await this.table.updateEpisode(latestEntry.id, episode);
+    });
+  }
+
+  private async handleFailure(entry: OutboxEntry, error: unknown): Promise<void> {
+    const kind = getErrorKind(error);
+    const retryAfterMs = getRetryAfterMs(error);
+    if (retryAfterMs) this.rateLimitedUntil = Date.now() + retryAfterMs;
+    this.setStatus(entry.id, isRefusal(kind) ? kind : 'pending');
+    if (isRefusal(kind)) await this.table.markRefused(entry.id, kind);
   }
 
   private scheduleRetry(): void {
@@ -117,8 +148,12 @@ export class Outbox {
   private setStatus(entryId: number, status: OutboxEntry['status']): void {
     const target = this.entries.find((entry) => entry.id === entryId);
     if (!target || target.status === status || isRefusal(target.status)) return;
+    this.updateEntry({ ...target, status });
+  }
+
+  private updateEntry(updatedEntry: OutboxEntry): void {
     this.store.setState({
-      entries: this.entries.map((entry) => (entry === target ? { ...entry, status } : entry)),
+      entries: this.entries.map((entry) => (entry.id === updatedEntry.id ? updatedEntry : entry)),
     });
   }
 }

@@ -64,6 +64,14 @@ export class OutboxTable {
     return { id: lastInsertRowId, episode, write, queuedAt, status: 'sending' };
   }
 
+  async updateEpisode(entryId: number, episode: EpisodeListItem): Promise<void> {
+    await this.database.runStatement(
+      'UPDATE outbox SET episode_json = ? WHERE id = ?',
+      JSON.stringify(episode),
+      entryId,
+    );
+  }
+
   async markRefused(entryId: number, refusal: Refusal): Promise<void> {
     await this.database.runStatement(
       'UPDATE outbox SET refusal = ? WHERE id = ?',
