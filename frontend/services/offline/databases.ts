@@ -43,7 +43,9 @@ const CACHE_MIGRATIONS = [
 ];
 
 export async function openDatabase(fileName: string, migrations: string[]): Promise<Database> {
-  const connection = await openDatabaseAsync(fileName);
+  // Each sign-in opens the file again. Android closes a shared native connection as soon as one of
+  // its JavaScript objects is garbage collected.
+  const connection = await openDatabaseAsync(fileName, { useNewConnection: true });
   const pragma = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   for (const [index, migration] of migrations.entries()) {
     if (index < (pragma?.user_version ?? 0)) continue;
