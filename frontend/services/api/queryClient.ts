@@ -63,8 +63,10 @@ export function updateCachedObjects<T extends object>(
     const data = mapObjects(query.state.data, (object) =>
       matches(object) ? update(object) : object,
     );
-    // Unlike setQueryData, setState leaves a stale query stale.
-    if (data !== query.state.data) query.setState({ data });
+    if (data === query.state.data) continue;
+    // A stale query stays stale. Cancelling a running fetch would undo query.setState.
+    const updatedAt = query.state.isInvalidated ? 0 : query.state.dataUpdatedAt;
+    queryClient.setQueryData(query.queryKey, data, { updatedAt });
   }
 }
 
