@@ -9,6 +9,8 @@ import { usePreferencesStore } from '@/stores/preferencesStore';
 import { getSession, setSession, useSessionStore } from '@/stores/sessionStore';
 import { FONT_ASSETS } from '@/theme/typography';
 
+import { expireSession } from './account/expireSession';
+
 /** Loads the fonts, the preferences and the stored session. Returns true once all have settled. */
 export function useAppStartup(): boolean {
   const { apiUrl, secureStore } = useDependencies();
@@ -19,7 +21,7 @@ export function useAppStartup(): boolean {
     configureApiClient({
       apiUrl,
       getToken: () => getSession()?.token,
-      onUnauthorized: () => setSession(null),
+      onUnauthorized: expireSession,
       onReachabilityChange: (isServerReachable) =>
         useConnectivityStore.setState({ isServerReachable }),
     });

@@ -13,10 +13,11 @@ import { isRefetchable } from '@/services/api/queryClient';
 import { LiveConnection } from '@/services/live/LiveConnection';
 import { useDependencies } from '@/services/platform/dependencies';
 import { useConnectivityStore } from '@/stores/connectivityStore';
-import { setSession } from '@/stores/sessionStore';
 
+import { expireSession } from './expireSession';
 import { prefetchOfflineData } from './prefetchOfflineData';
 import type { Account } from './useAccount';
+import { watchServerRecovery } from './watchServerRecovery';
 
 function refetchShownData(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ predicate: isRefetchable });
@@ -43,15 +44,18 @@ export function useAccountSync(account: Account | null, token: string): void {
       prefetchOfflineData(queryClient, userId);
     }
 
+    function recoverFromOutage() {
+      refetchShownData(queryClient);
+      synchronizeData();
+    }
+
     const connection = new LiveConnection({
       openSocket: () => openWebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`, token),
       onEvent: (event) => handleLiveEvent(queryClient, event),
-      onUnauthorized: () => setSession(null),
+      onUnauthorized: expireSession,
       onConnectedChange(isLiveConnected) {
         useConnectivityStore.setState({ isLiveConnected });
-        if (!isLiveConnected) return;
-        refetchShownData(queryClient);
-        synchronizeData();
+        if (isLiveConnected) recoverFromOutage();
       },
     });
 
@@ -69,6 +73,7 @@ export function useAccountSync(account: Account | null, token: string): void {
     const cleanups = [
       focusManager.subscribe(updateConnection),
       onlineManager.subscribe(updateConnection),
+      watchServerRecovery(recoverFromOutage),
       outbox.store.subscribe(({ entries }) => {
         if (entries.length === 0) prefetchOfflineData(queryClient, userId);
       }),
