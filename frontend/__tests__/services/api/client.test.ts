@@ -1,0 +1,58 @@
+import { type AxiosAdapter, AxiosError } from 'axios';
+
+import { configureApiClient } from '@/services/api/client';
+import { listFeed } from '@/services/api/generated';
+
+import { buildHttpError, NETWORK_ERROR, TIMEOUT_ERROR } from '../builders';
+
+const getToken = jest.fn();
+const onUnauthorized = jest.fn();
+const onReachabilityChange = jest.fn();
+
+beforeEach(() => {
+  getToken.mockReturnValue('current-token');
+  configureApiClient({
+    apiUrl: 'https://api.invalid',
+    getToken,
+    onUnauthorized,
+    onReachabilityChange,
+  });
+});
+
+function sendFailingRequest({ message, code, response }: AxiosError) {
+  const adapter: AxiosAdapter = (config) =>
+    Promise.reject(new AxiosError(message, code, config, null, response));
+  return listFeed({ adapter, throwOnError: false });
+}
+
+it('sends the session token as a Bearer header', async () => {
+  const adapter = jest.fn().mockResolvedValue({ status: 200, data: {} });
+  await listFeed({ adapter });
+  expect(adapter.mock.lastCall[0].headers.Authorization).toBe('Bearer current-token');
+});
+
+it('reports a 401 for the current token', async () => {
+  await sendFailingRequest(buildHttpError(401, 'unauthenticated'));
+  expect(onUnauthorized).toHaveBeenCalledTimes(1);
+});
+
+it('ignores a late 401 for an earlier token', async () => {
+  getToken.mockReturnValueOnce('earlier-token');
+  await sendFailingRequest(buildHttpError(401, 'unauthenticated'));
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+it('reports the server as unreachable after a network failure', async () => {
+  await sendFailingRequest(NETWORK_ERROR);
+  expect(onReachabilityChange).toHaveBeenLastCalledWith(false);
+});
+
+it('reports the server as reachable after an error response', async () => {
+  await sendFailingRequest(buildHttpError(500));
+  expect(onReachabilityChange).toHaveBeenLastCalledWith(true);
+});
+
+it('leaves reachability unchanged after a timeout', async () => {
+  await sendFailingRequest(TIMEOUT_ERROR);
+  expect(onReachabilityChange).not.toHaveBeenCalled();
+});

@@ -1,0 +1,17 @@
+import { flattenPages, truncatePages } from '@/services/api/pages';
+
+import { buildPagedData } from '../builders';
+
+it('truncates pages together with their cursors', () => {
+  expect(truncatePages(buildPagedData(5), 2)).toEqual(buildPagedData(2));
+});
+
+it('does not truncate data without pages', () => {
+  const data = { items: [1, 2, 3] };
+  expect(truncatePages(data, 1)).toBe(data);
+});
+
+it('lists an item that is on two pages once', () => {
+  const pages = [...buildPagedData(2).pages, ...buildPagedData(1).pages];
+  expect(flattenPages(pages)).toEqual([{ id: 0 }, { id: 1 }]);
+});
