@@ -8,9 +8,13 @@ import { seedEpisode } from './queries/episodes';
 import { type PodcastData, seedPodcast } from './queries/podcasts';
 import { seedProfile } from './queries/profiles';
 
+/** Opens the Search tab on its first screen, with an empty field. */
 export function openSearch(scope: SearchScope): void {
   setSearchScope(scope);
-  router.navigate('/search');
+  const href = { pathname: '/search', params: { openedAt: Date.now() } } as const;
+  router.navigate(href);
+  // Alone, navigate would push a second Search onto the screens that the tab has open.
+  router.dismissTo(href);
 }
 
 /** A screen opened by a link has nothing under it. */

@@ -1,1 +1,9 @@
-export { SearchScreen as default } from '@/components/search/SearchScreen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { SearchScreen } from '@/components/search/SearchScreen';
+
+export default function SearchRoute() {
+  // Each openSearch call passes a new value, which discards the previous search text.
+  const { openedAt } = useLocalSearchParams<{ openedAt?: string }>();
+  return <SearchScreen key={openedAt} />;
+}
