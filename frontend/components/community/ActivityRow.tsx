@@ -4,9 +4,10 @@ import { FollowButton } from '@/components/people/FollowButton';
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListItem } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TimeAgo } from '@/components/ui/TimeAgo';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ActivityItem } from '@/services/api/generated';
 import { radii, spacing } from '@/theme/metrics';
@@ -19,27 +20,41 @@ export function ActivityRow({ item }: { item: ActivityItem }) {
   const { openEpisode, openProfile } = useAppNavigation();
   const event = episode ? `liked your review of ${episode.title}` : 'started following you';
   return (
-    <ListRow
-      label={joinLabels(`${actor.handle} ${event}`, item.is_unread && 'new')}
-      onPress={() => (episode ? openEpisode(episode) : openProfile(actor))}
-      action={!episode && <FollowButton user={actor} />}
-    >
-      <Avatar user={actor} size="medium" />
-      <Column fill>
-        <Text color="textSecondary" numberOfLines={3}>
-          <Text variant="bodyStrong">{actor.handle}</Text> {event}
-        </Text>
-        <Row gap="xs">
-          {item.is_unread && <View style={styles.unreadDot} />}
-          <TimeAgo timestamp={item.created_at} />
-        </Row>
-      </Column>
-      {episode && <Artwork subject={episode} size="compact" />}
-    </ListRow>
+    <ListItem>
+      <Row gap="md">
+        <Touchable
+          label={actor.handle}
+          accessibilityHint="Opens their profile"
+          onPress={() => openProfile(actor)}
+        >
+          <Avatar user={actor} size="medium" />
+        </Touchable>
+        <Touchable
+          label={joinLabels(`${actor.handle} ${event}`, item.is_unread && 'new')}
+          onPress={() => (episode ? openEpisode(episode) : openProfile(actor))}
+          style={styles.content}
+        >
+          <Row gap="md">
+            <Column fill>
+              <Text color="textSecondary" numberOfLines={3}>
+                <Text variant="bodyStrong">{actor.handle}</Text> {event}
+              </Text>
+              <Row gap="xs">
+                {item.is_unread && <View style={styles.unreadDot} />}
+                <TimeAgo timestamp={item.created_at} />
+              </Row>
+            </Column>
+            {episode && <Artwork subject={episode} size="compact" />}
+          </Row>
+        </Touchable>
+        {!episode && <FollowButton user={actor} />}
+      </Row>
+    </ListItem>
   );
 }
 
 const themedStyles = createThemedStyles((colors) => ({
+  content: { flex: 1, paddingVertical: spacing.md },
   unreadDot: {
     width: spacing.sm,
     height: spacing.sm,
