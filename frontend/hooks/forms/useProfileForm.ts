@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useForm, useFormState } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { createProfileQuery } from '@/hooks/queries/profiles';
+import { createProfileQuery, updateCachedUser } from '@/hooks/queries/profiles';
 import { getErrorMessage } from '@/services/api/errors';
 import { type ProfileUpdate, updateMyProfile, type UserProfile } from '@/services/api/generated';
 import { restartRunningFetches } from '@/services/api/queryClient';
@@ -30,6 +30,10 @@ export function useProfileForm(profile: UserProfile) {
     onSuccess({ data }) {
       restartRunningFetches(queryClient);
       queryClient.setQueryData(createProfileQuery(profile.id).queryKey, data);
+      updateCachedUser(queryClient, profile.id, (user) => ({
+        ...user,
+        display_name: data.display_name,
+      }));
       closeModal();
     },
     onError: (error) => showToast('error', getErrorMessage('Couldn’t save your profile', error)),
