@@ -61,7 +61,7 @@ export function FeedScreen() {
               description="Their ratings and reviews arrive here live."
               action={FIND_PEOPLE_ACTION}
             />
-            <SuggestedPeople />
+            <SuggestedPeople isOnFeed />
           </>
         }
       />

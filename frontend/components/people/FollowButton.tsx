@@ -7,12 +7,14 @@ import type { UserListItem } from '@/services/api/generated';
 
 export function FollowButton({
   user,
+  isOnFeed,
   style,
 }: {
   user: UserListItem;
+  isOnFeed?: boolean;
   style?: StyleProp<ViewStyle>;
 }) {
-  const [{ is_followed }, toggleFollow] = useFollow(user);
+  const [{ is_followed }, toggleFollow] = useFollow(user, isOnFeed);
   if (useAccount().userId === user.id) return null;
   const title = is_followed ? 'Unfollow' : 'Follow';
   return (

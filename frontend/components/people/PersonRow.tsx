@@ -39,8 +39,8 @@ export function UserRow({ user, note, action }: Props) {
 }
 
 /** A user with a Follow button. */
-export function PersonRow({ user, note }: { user: UserListItem; note?: string }) {
-  return <UserRow user={user} note={note} action={<FollowButton user={user} />} />;
+export function PersonRow({ user }: { user: UserListItem }) {
+  return <UserRow user={user} action={<FollowButton user={user} />} />;
 }
 
 export function PeoplePlaceholder({ count }: { count?: number }) {

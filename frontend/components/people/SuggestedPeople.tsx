@@ -4,7 +4,8 @@ import { ContentSection } from '@/components/search/ContentSection';
 import { useSuggestedUsers } from '@/hooks/queries/discovery';
 import type { SuggestedUser } from '@/services/api/generated';
 
-import { PeoplePlaceholder, PersonRow } from './PersonRow';
+import { FollowButton } from './FollowButton';
+import { PeoplePlaceholder, UserRow } from './PersonRow';
 
 function describeReason({ reason, reason_subject }: SuggestedUser): string {
   switch (reason) {
@@ -19,7 +20,7 @@ function describeReason({ reason, reason_subject }: SuggestedUser): string {
   }
 }
 
-export function SuggestedPeople({ empty }: { empty?: ReactNode }) {
+export function SuggestedPeople({ empty, isOnFeed }: { empty?: ReactNode; isOnFeed?: boolean }) {
   const suggestions = useSuggestedUsers();
   if (suggestions.items?.length === 0) return empty;
   return (
@@ -29,7 +30,14 @@ export function SuggestedPeople({ empty }: { empty?: ReactNode }) {
       placeholder={<PeoplePlaceholder count={3} />}
     >
       {(users) =>
-        users.map((user) => <PersonRow key={user.id} user={user} note={describeReason(user)} />)
+        users.map((user) => (
+          <UserRow
+            key={user.id}
+            user={user}
+            note={describeReason(user)}
+            action={<FollowButton user={user} isOnFeed={isOnFeed} />}
+          />
+        ))
       }
     </ContentSection>
   );

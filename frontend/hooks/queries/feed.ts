@@ -1,11 +1,14 @@
 import { type QueryClient, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { getFeedEntry, listFeed, type LogEntry, type LogEvent } from '@/services/api/generated';
 import { flattenPages, type Page, type PagedData, updatePageItems } from '@/services/api/pages';
-import { findNewEntries, reconcileEntries } from '@/services/live/feedEntries';
+import { extendPage, findNewEntries, reconcileEntries } from '@/services/live/feedEntries';
 import { useConnectivityStore } from '@/stores/connectivityStore';
 
 import { getEpisodeKey } from './episodes';
+import { getUserKey } from './profiles';
 import { createPagedQuery, usePagedQuery } from './queryHelpers';
 
 const POLL_INTERVAL_MS = 60_000;
@@ -26,9 +29,50 @@ const LATEST_PAGE_QUERY = queryOptions({
   async queryFn({ client, signal }) {
     const latestPage = (await listFeed({ signal })).data;
     updateShownEntries(client, (entries) => reconcileEntries(entries, latestPage));
+    if (hasOnlyUnloadedEntries(client)) showPage(client, latestPage);
     return latestPage;
   },
 });
+
+/**
+ * Applies missed edits, deletions and blocks to the rows beyond the server's first page. That takes
+ * a request per page, so it runs only when all queries are invalidated: on reconnect and on resync.
+ */
+const OLDER_ROWS_SYNC_QUERY = queryOptions({
+  queryKey: ['feed', 'older-rows-sync'],
+  meta: { retention: 'none' },
+  initialData: null,
+  staleTime: Infinity,
+  async queryFn({ client, signal }) {
+    const latestPage = await client.fetchQuery(LATEST_PAGE_QUERY);
+    const shownPages = getShownPages(client);
+    const shownEntries = flattenPages(shownPages);
+    const serverPage = await extendPage(
+      latestPage,
+      shownEntries,
+      shownPages.length,
+      async (cursor) => (await listFeed({ query: { cursor }, signal })).data,
+    );
+    // A refresh during these requests shows entries that are newer than serverPage.
+    const checkedIds = new Set(shownEntries.map((entry) => entry.id));
+    updateShownEntries(client, (entries) =>
+      entries.flatMap((entry) =>
+        checkedIds.has(entry.id) ? reconcileEntries([entry], serverPage) : entry,
+      ),
+    );
+    return null;
+  },
+});
+
+function getShownPages(queryClient: QueryClient): Page<LogEntry>[] {
+  return queryClient.getQueryData(SHOWN_FEED_QUERY.queryKey)?.pages ?? [];
+}
+
+/** An unfollow or a block can remove every loaded row of a feed that has further pages. */
+function hasOnlyUnloadedEntries(queryClient: QueryClient): boolean {
+  const pages = getShownPages(queryClient);
+  return pages.length > 0 && pages.every((page) => page.items.length === 0 && page.next_cursor);
+}
 
 function updateShownEntries(
   queryClient: QueryClient,
@@ -59,6 +103,17 @@ export async function refreshFeed(queryClient: QueryClient): Promise<void> {
   if (state?.data && !state.error) showPage(queryClient, state.data);
 }
 
+/** Updates the count of the "New posts" pill. */
+export function checkForNewEntries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: LATEST_PAGE_QUERY.queryKey });
+}
+
+/** A reader who is past the first page keeps their position and gets the pill instead. */
+export function showFolloweeEntries(queryClient: QueryClient): void {
+  if (getShownPages(queryClient).length > 1) checkForNewEntries(queryClient);
+  else void refreshFeed(queryClient);
+}
+
 export function removeFeedEntries(
   queryClient: QueryClient,
   shouldRemove: (entry: LogEntry) => boolean,
@@ -72,8 +127,7 @@ export function removeFeedEntries(
 }
 
 async function reloadShownEntry(queryClient: QueryClient, logId: string): Promise<void> {
-  const shownPages = queryClient.getQueryData(SHOWN_FEED_QUERY.queryKey)?.pages ?? [];
-  if (!flattenPages(shownPages).some((entry) => entry.id === logId)) return;
+  if (!flattenPages(getShownPages(queryClient)).some((entry) => entry.id === logId)) return;
   const { data } = await getFeedEntry({ path: { log_id: logId }, throwOnError: false });
   if (!data) return;
   updateShownEntries(queryClient, (entries) =>
@@ -85,11 +139,17 @@ export function applyFeedEvent(queryClient: QueryClient, event: LogEvent): void 
   if (event.type === 'log.deleted')
     removeFeedEntries(queryClient, (entry) => entry.id === event.log_id);
   if (event.type === 'log.updated') void reloadShownEntry(queryClient, event.log_id);
-  void queryClient.invalidateQueries({ queryKey: LATEST_PAGE_QUERY.queryKey });
-  void queryClient.invalidateQueries({
-    queryKey: getEpisodeKey(event.episode_id),
-    refetchType: 'none',
-  });
+  checkForNewEntries(queryClient);
+  for (const queryKey of [getEpisodeKey(event.episode_id), getUserKey(event.user_id)]) {
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
+}
+
+/** Someone who returns to an empty feed has no position to keep, so waiting entries show at once. */
+function fillEmptyFeed(queryClient: QueryClient): void {
+  const latestPage = queryClient.getQueryData(LATEST_PAGE_QUERY.queryKey);
+  const isEmpty = flattenPages(getShownPages(queryClient)).length === 0;
+  if (isEmpty && latestPage?.items.length) showPage(queryClient, latestPage);
 }
 
 export function useFeed() {
@@ -100,6 +160,9 @@ export function useFeed() {
     ...LATEST_PAGE_QUERY,
     refetchInterval: isLiveConnected ? false : POLL_INTERVAL_MS,
   });
+  useQuery(OLDER_ROWS_SYNC_QUERY);
+  useFocusEffect(useCallback(() => fillEmptyFeed(queryClient), [queryClient]));
+
   const newEntries =
     latestPage && shownFeed.items
       ? findNewEntries(shownFeed.items, shownFeed.hasNextPage, latestPage)

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOptimisticToggle } from '@/hooks/useOptimisticToggle';
@@ -9,20 +9,41 @@ import {
   unfollowUser,
   type UserListItem,
 } from '@/services/api/generated';
+import { flattenPages } from '@/services/api/pages';
+import { isRefetchable } from '@/services/api/queryClient';
 
-import { refreshFeed, removeFeedEntries } from './feed';
+import { checkForNewEntries, removeFeedEntries, showFolloweeEntries } from './feed';
 import { createProfileQuery, getUserKey, isFullProfile, updateCachedUser } from './profiles';
 import { createPagedQuery, usePagedQuery } from './queryHelpers';
 
 export type FollowDirection = 'followers' | 'following';
 
-export function useFollowList(userId: string, direction: FollowDirection) {
+function createFollowListQuery(userId: string, direction: FollowDirection) {
   const listUsers = direction === 'followers' ? listFollowers : listFollowing;
-  return usePagedQuery(
-    createPagedQuery([...getUserKey(userId), direction], 'recent', (cursor, signal) =>
-      listUsers({ path: { user_id: userId }, query: { cursor }, signal }),
-    ),
+  return createPagedQuery([...getUserKey(userId), direction], 'recent', (cursor, signal) =>
+    listUsers({ path: { user_id: userId }, query: { cursor }, signal }),
   );
+}
+
+export function useFollowList(userId: string, direction: FollowDirection) {
+  return usePagedQuery(createFollowListQuery(userId, direction));
+}
+
+/** Adds a new follow to the lists that are open behind the current screen or in another tab. */
+function refetchFollowLists(
+  queryClient: QueryClient,
+  followerId: string,
+  followeeId: string,
+): void {
+  const lists = [
+    { queryKey: createFollowListQuery(followerId, 'following').queryKey, addedId: followeeId },
+    { queryKey: createFollowListQuery(followeeId, 'followers').queryKey, addedId: followerId },
+  ];
+  for (const { queryKey, addedId } of lists) {
+    const users = flattenPages(queryClient.getQueryData(queryKey)?.pages ?? []);
+    if (!users.some((user) => user.id === addedId))
+      void queryClient.invalidateQueries({ queryKey, predicate: isRefetchable });
+  }
 }
 
 function applyFollow<TUser extends UserListItem>(user: TUser, isFollowed: boolean): TUser {
@@ -35,9 +56,13 @@ function applyFollow<TUser extends UserListItem>(user: TUser, isFollowed: boolea
   };
 }
 
-/** Returns `user` with any unconfirmed follow or unfollow applied. */
+/**
+ * Returns `user` with any unconfirmed follow or unfollow applied. With `isOnFeed`, their entries wait
+ * behind the "New posts" pill, because they would replace the list that holds the button.
+ */
 export function useFollow<TUser extends UserListItem>(
   user: TUser,
+  isOnFeed = false,
 ): [user: TUser, toggleFollow: () => void] {
   const queryClient = useQueryClient();
   const viewerId = useAccount().userId;
@@ -52,7 +77,9 @@ export function useFollow<TUser extends UserListItem>(
       // Lists on screen keep their rows, so that a mistaken tap can be undone.
       void queryClient.invalidateQueries({ refetchType: 'none' });
       void queryClient.prefetchQuery(createProfileQuery(viewerId));
-      void refreshFeed(queryClient);
+      if (value) refetchFollowLists(queryClient, viewerId, user.id);
+      if (value && !isOnFeed) showFolloweeEntries(queryClient);
+      else checkForNewEntries(queryClient);
     },
   });
   return [applyFollow(user, isFollowed), toggleFollow];

@@ -13,6 +13,11 @@ function isWithinRange(entry: LogEntry, entries: LogEntry[], hasNextPage: boolea
   return !hasNextPage || !lastEntry || isPostedAfter(entry, lastEntry);
 }
 
+function hasEntriesBeyondPage(entries: LogEntry[], page: Page<LogEntry>): boolean {
+  const lastEntry = page.items[page.items.length - 1];
+  return lastEntry !== undefined && entries.some((entry) => isPostedAfter(lastEntry, entry));
+}
+
 export function findNewEntries(
   shownEntries: LogEntry[],
   hasNextPage: boolean,
@@ -22,6 +27,22 @@ export function findNewEntries(
   return latestPage.items.filter(
     (entry) => !shownIds.has(entry.id) && isWithinRange(entry, shownEntries, hasNextPage),
   );
+}
+
+/** Appends later pages to `firstPage` until it reaches the last of `shownEntries`. */
+export async function extendPage(
+  firstPage: Page<LogEntry>,
+  shownEntries: LogEntry[],
+  maxRequestCount: number,
+  fetchPage: (cursor: string) => Promise<Page<LogEntry>>,
+): Promise<Page<LogEntry>> {
+  let page = firstPage;
+  for (let requestCount = 0; requestCount < maxRequestCount; requestCount += 1) {
+    if (page.next_cursor === null || !hasEntriesBeyondPage(shownEntries, page)) break;
+    const nextPage = await fetchPage(page.next_cursor);
+    page = { ...nextPage, items: [...page.items, ...nextPage.items] };
+  }
+  return page;
 }
 
 /** Updates the shown entries that `latestPage` holds, and removes those that it proves deleted. */
