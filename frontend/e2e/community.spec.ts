@@ -1,0 +1,130 @@
+import { expect, type Locator } from '@playwright/test';
+
+import { blockUser, getMyProfile, likeReview, unlikeReview } from '@/services/api/generated';
+
+import { logEpisode } from './support/catalog';
+import { launchApp } from './support/fixtures';
+import { answerDialog, getButton, getHeading, getRow, getText } from './support/locators';
+import { addFollow, postLog, test } from './support/social';
+
+async function expectLinkedPage(link: Locator, title: RegExp) {
+  const newPage = link.page().context().waitForEvent('page');
+  await link.click();
+  await expect((await newPage).getByRole('heading', { level: 1 })).toHaveText(title);
+}
+
+test('a like counts at once and shows as unread activity to its author', async ({
+  page,
+  user,
+  friend,
+  openDevice,
+}) => {
+  const { episode } = await postLog(friend, { review: 'Worth it.' });
+  const authorPage = await openDevice();
+  await launchApp(authorPage, friend);
+  await getButton(authorPage, 'Activity, unread').click();
+  await expect(getRow(authorPage, `${user.handle} started following you`)).toBeVisible();
+  await getButton(authorPage, 'Back').click();
+  await expect(getButton(authorPage, 'Activity')).toBeVisible();
+  await launchApp(page, user);
+
+  await getButton(page, 'Like, 0 likes').click();
+
+  await expect(getButton(page, 'Unlike, 1 like')).toBeVisible();
+  await getButton(authorPage, 'Activity, unread').click();
+  await expect(
+    getRow(authorPage, `${user.handle} liked your review of ${episode.title}`),
+  ).toBeVisible();
+});
+
+test('undoing a like removes its activity entry', async ({ page, user, friend }) => {
+  const log = await postLog(user, { review: 'Worth it.' });
+  const likeRequest = { client: friend.client, path: { log_id: log.id } };
+  await likeReview(likeRequest);
+  await launchApp(page, user, '/activity');
+  await expect(getRow(page, 'liked your review')).toBeVisible();
+
+  await unlikeReview(likeRequest);
+
+  await expect(getHeading(page, 'No activity yet')).toBeVisible();
+});
+
+test('a spoiler is covered until tapped, unless the reader logged the episode', async ({
+  page,
+  user,
+  friend,
+}) => {
+  const { episode } = await postLog(friend, { review: 'The known ending.', spoiler: true });
+  await logEpisode(user, episode);
+  await postLog(friend, { review: 'The unknown ending.', spoiler: true });
+  await launchApp(page, user);
+  await expect(getText(page, 'The known ending.')).toBeVisible();
+  await expect(getText(page, 'The unknown ending.')).toBeHidden();
+
+  await getButton(page, 'Contains spoilers. Show review').click();
+
+  await expect(getText(page, 'The unknown ending.')).toBeVisible();
+});
+
+test('blocking from a feed card removes that person’s entries', async ({ page, user, friend }) => {
+  await postLog(friend, { review: 'Unwelcome.' });
+  await launchApp(page, user);
+
+  await getButton(page, `More options for ${friend.handle}`).click();
+  await getButton(page, `Block ${friend.handle}`).click();
+  await answerDialog(page, 'Block');
+
+  await expect(getHeading(page, 'Follow people to see their logs')).toBeVisible();
+  await expect(getRow(page, friend.handle)).toBeHidden();
+});
+
+test('Settings lists a blocked person and unblocks them', async ({ page, user, friend }) => {
+  await blockUser({ client: user.client, path: { user_id: friend.id } });
+  await launchApp(page, user, '/settings');
+  await getButton(page, 'Blocked people').click();
+
+  await getButton(page, `Unblock ${friend.handle}`).click();
+
+  await expect(getHeading(page, 'Nobody is blocked')).toBeVisible();
+  await expect(addFollow(friend, user)).resolves.toBeUndefined();
+});
+
+test('a review is reported with a reason', async ({ page, user, friend }) => {
+  const log = await postLog(friend, { review: 'Buy my course.' });
+  await launchApp(page, user);
+  await getButton(page, `More options for ${friend.handle}`).click();
+  await getButton(page, 'Report review').click();
+  const reportRequest = page.waitForRequest('**/reports');
+
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await getButton(page, 'Send report').click();
+
+  await expect(getHeading(page, 'Report sent')).toBeVisible();
+  expect((await reportRequest).postDataJSON()).toMatchObject({
+    user_id: friend.id,
+    log_id: log.id,
+    reason: 'spam',
+  });
+});
+
+test('deleting the account ends its session and returns to Sign-in', async ({ page, user }) => {
+  await launchApp(page, user, '/settings');
+  await getButton(page, 'Delete account').click();
+
+  await getButton(page, 'Delete my account').click();
+  await answerDialog(page, 'Delete');
+
+  await expect(getButton(page, 'Continue with Google')).toBeVisible();
+  await expect(getText(page, 'Your account was deleted')).toBeVisible();
+  await expect(getMyProfile({ client: user.client })).rejects.toMatchObject({ status: 401 });
+});
+
+test('Sign-in and Settings open the server’s legal pages', async ({ page, user }) => {
+  await page.goto('/');
+  await expectLinkedPage(page.getByRole('link', { name: 'Terms' }), /Terms/);
+  await expectLinkedPage(page.getByRole('link', { name: 'Privacy Policy' }), /Privacy/);
+
+  await launchApp(page, user, '/settings');
+  await expectLinkedPage(getButton(page, 'Terms'), /Terms/);
+  await expectLinkedPage(getButton(page, 'Privacy Policy'), /Privacy/);
+});
