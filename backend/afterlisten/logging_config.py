@@ -39,7 +39,7 @@ class RedactingFormatter(logging.Formatter):
 
 def exclude_handshake_record(record: logging.LogRecord) -> bool:
     """Uvicorn logs each WebSocket's address and URL even when its access log is off."""
-    return '"WebSocket %s"' not in str(record.msg)
+    return '"WebSocket %s"' not in str(record.msg) and record.msg != "connection open"
 
 
 LOGGING_CONFIG: dict[str, Any] = {

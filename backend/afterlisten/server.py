@@ -12,6 +12,8 @@ from afterlisten.settings import ServerSettings
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 # Longer than the 60 seconds for which most proxies reuse an idle connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# With uvicorn's 5 seconds, an overloaded host kills each new worker before it has started.
+WORKER_HEALTH_TIMEOUT_SECONDS = 30
 GC_ALLOCATION_THRESHOLD = 50_000
 
 
@@ -33,6 +35,7 @@ def run_server(app: ASGIApp | str, settings: ServerSettings) -> None:
         forwarded_allow_ips=settings.trusted_proxies,
         timeout_graceful_shutdown=settings.shutdown_timeout_seconds,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_TIMEOUT_SECONDS,
         log_config=LOGGING_CONFIG,
         # The URL of Google's callback carries an authorization code.
         access_log=False,

@@ -6,7 +6,6 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
@@ -25,7 +24,7 @@ def build_error_response(
     return JSONResponse(body.model_dump(), status_code, headers)
 
 
-async def handle_api_error(connection: HTTPConnection, error: ApiError) -> JSONResponse:
+async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=error.message, field=error.field)
     headers = {"Retry-After": str(error.retry_after_seconds)} if error.retry_after_seconds else None
     return build_error_response(error.status_code, body, headers)

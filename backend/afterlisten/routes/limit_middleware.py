@@ -1,7 +1,6 @@
 """Refuses a request that exceeds a limit before it takes a database connection."""
 
 from fastapi import Request
-from fastapi.requests import HTTPConnection
 from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -30,20 +29,20 @@ class LimitMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] == "lifespan":
+        if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        connection = HTTPConnection(scope)
+        request = Request(scope, receive)
         try:
-            limit_request_rate(connection)
-            if scope.get("method") in BODY_METHODS and scope["path"] != UPLOAD_PATH:
-                max_bytes = connection.app.state.settings.max_body_bytes
-                body = await read_limited_body(Request(scope, receive), max_bytes)
+            limit_request_rate(request)
+            if request.method in BODY_METHODS and scope["path"] != UPLOAD_PATH:
+                max_bytes = request.app.state.settings.max_body_bytes
+                body = await read_limited_body(request, max_bytes)
                 receive = replay_body(body, receive)
         except ClientDisconnect:
             return
         except ApiError as error:
-            response = await handle_api_error(connection, error)
+            response = await handle_api_error(request, error)
             await response(scope, receive, send)
         else:
             await self._app(scope, receive, send)

@@ -7,8 +7,9 @@ from fastapi.websockets import WebSocketState
 
 from afterlisten.db.database import Database
 from afterlisten.db.errors import DATABASE_ERRORS
-from afterlisten.errors import UnauthenticatedError
+from afterlisten.errors import RateLimitedError, UnauthenticatedError
 from afterlisten.routes.dependencies import DatabaseDep, read_session_claims
+from afterlisten.routes.rate_limits import limit_request_rate
 from afterlisten.schemas.live import PongEvent
 from afterlisten.services.notification_listener import NotificationListener
 from afterlisten.services.sessions import SessionClaims, require_session
@@ -42,8 +43,11 @@ router = APIRouter(tags=["live"], lifespan=provide_live_services)
 async def stream_live_events(websocket: WebSocket, database: DatabaseDep) -> None:
     with suppress(WebSocketDisconnect):
         try:
+            limit_request_rate(websocket)
             claims = read_session_claims(websocket)
             close_code = await serve_session(websocket, database, claims)
+        except RateLimitedError:
+            close_code = CloseCode.TRY_AGAIN_LATER
         except UnauthenticatedError:
             close_code = CloseCode.UNAUTHENTICATED
         await close_socket(websocket, close_code)

@@ -1,10 +1,10 @@
 import httpx
 import pytest
 from websockets.asyncio.client import connect
-from websockets.exceptions import InvalidStatus
 
 from afterlisten.routes.rate_limits import RateLimiters
-from tests.sockets import serve_app
+from afterlisten.services.socket_registry import CloseCode
+from tests.sockets import serve_app, wait_for_close_code
 
 
 @pytest.fixture
@@ -89,10 +89,11 @@ async def test_search_limit_does_not_apply_to_other_catalog_routes(client, viewe
     assert (await client.get("/catalog/trending", headers=viewer.headers)).status_code == 200
 
 
-async def test_socket_handshake_over_the_limit_is_refused(app, client, viewer, set_limits):
+async def test_socket_over_the_limit_is_closed(app, client, viewer, set_limits):
     set_limits(user_requests_per_minute=1)
     await client.get("/me", headers=viewer.headers)
 
     async with serve_app(app, lifespan="off") as address:
-        with pytest.raises(InvalidStatus, match="429"):
-            await connect(f"ws://{address}/live", additional_headers=viewer.headers, proxy=None)
+        url = f"ws://{address}/live"
+        async with connect(url, additional_headers=viewer.headers, proxy=None) as websocket:
+            assert await wait_for_close_code(websocket) == CloseCode.TRY_AGAIN_LATER
