@@ -26,7 +26,7 @@ const HANDLE_INDICATORS = {
 };
 
 export function OnboardingScreen() {
-  const { control, handleStatus, handleError, canSave, isSaving, saveProfile } =
+  const { control, handleStatus, handleError, canSave, isSaving, focusDisplayName, saveProfile } =
     useOnboardingForm();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
@@ -67,6 +67,9 @@ export function OnboardingScreen() {
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={focusDisplayName}
         />
         <FormTextField
           control={control}

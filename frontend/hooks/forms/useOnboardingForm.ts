@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
@@ -22,13 +22,17 @@ const HANDLE_TAKEN_MESSAGE = 'That handle is taken. Try another.';
 
 const onboardingSchema = z.object({ handle: handleSchema, display_name: displayNameSchema });
 
+function createHandleQuery(handle: string) {
+  return createQuery(['handle', handle], 'none', (signal) =>
+    checkHandleAvailability({ path: { handle }, signal }),
+  );
+}
+
 function useHandleStatus(handle: string): 'unknown' | 'checking' | 'available' | 'taken' {
   const isValid = handleSchema.safeParse(handle).success;
   const isSettled = useDebouncedValue(handle) === handle;
   const { data, isError } = useQuery({
-    ...createQuery(['handle', handle], 'none', (signal) =>
-      checkHandleAvailability({ path: { handle }, signal }),
-    ),
+    ...createHandleQuery(handle),
     enabled: isValid && isSettled,
   });
   if (!isValid || isError) return 'unknown';
@@ -37,7 +41,8 @@ function useHandleStatus(handle: string): 'unknown' | 'checking' | 'available' |
 }
 
 export function useOnboardingForm() {
-  const { control, handleSubmit, setError, setValue } = useForm<ProfileCreate>({
+  const queryClient = useQueryClient();
+  const { control, handleSubmit, setFocus, setValue } = useForm<ProfileCreate>({
     resolver: zodResolver(onboardingSchema),
     mode: 'onChange',
     defaultValues: { handle: '', display_name: '' },
@@ -59,9 +64,9 @@ export function useOnboardingForm() {
       const session = getSession();
       setSession(session && { ...session, hasProfile: true });
     },
-    onError(error) {
+    onError(error, body) {
       if (getErrorBody(error)?.field === 'handle')
-        setError('handle', { message: HANDLE_TAKEN_MESSAGE });
+        queryClient.setQueryData(createHandleQuery(body.handle).queryKey, { available: false });
       else showToast('error', getErrorMessage('Couldn’t save your profile', error));
     },
   });
@@ -72,6 +77,7 @@ export function useOnboardingForm() {
     handleError: handleStatus === 'taken' ? HANDLE_TAKEN_MESSAGE : undefined,
     canSave: isValid && handleStatus !== 'taken',
     isSaving: isPending,
+    focusDisplayName: () => setFocus('display_name'),
     saveProfile: handleSubmit((values) => mutate(values)),
   };
 }
