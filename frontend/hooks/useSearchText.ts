@@ -5,6 +5,5 @@ import { useDebouncedValue } from './useDebouncedValue';
 /** `text` is what the field shows. `query` is trimmed and debounced, and clears at once. */
 export function useSearchText() {
   const [text, setText] = useState('');
-  const debouncedText = useDebouncedValue(text.trim());
-  return { text, setText, query: text.trim() === '' ? '' : debouncedText };
+  return { text, setText, query: useDebouncedValue(text.trim()) };
 }

@@ -3,7 +3,7 @@ import { PodcastRow } from '@/components/catalog/PodcastRow';
 import { ScrollArea } from '@/components/ui/List';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { NothingFound } from '@/components/ui/NothingFound';
-import { combineLoadStates } from '@/hooks/queries/queryHelpers';
+import { combineLoadStates, type ListResult } from '@/hooks/queries/queryHelpers';
 import { useEpisodeSearch, usePodcastSearch } from '@/hooks/queries/search';
 
 import { ContentSection } from './ContentSection';
@@ -11,12 +11,20 @@ import { ExpandableRows } from './ExpandableRows';
 
 const COLLAPSED_PODCAST_COUNT = 5;
 
+function hasFailedWithoutItems({
+  items,
+  error,
+  isCatalogUnavailable,
+}: ListResult<unknown>): boolean {
+  return items ? items.length === 0 && isCatalogUnavailable === true : error !== null;
+}
+
 export function PodcastResults({ query }: { query: string }) {
   const podcasts = usePodcastSearch(query);
   const episodes = useEpisodeSearch(query);
   const sections = [podcasts, episodes];
 
-  if (sections.every(({ items, error }) => !items && error)) {
+  if (sections.every(hasFailedWithoutItems)) {
     return (
       <ScrollArea>
         <LoadFailure state={combineLoadStates(...sections)} isCatalog />
@@ -47,9 +55,9 @@ export function PodcastResults({ query }: { query: string }) {
       >
         {(items) => items.map((episode) => <EpisodeRow key={episode.id} episode={episode} />)}
       </ContentSection>
-      {sections.every(({ items }) => items?.length === 0) && (
-        <NothingFound description="Check the spelling, or try a host or guest’s name." />
-      )}
+      {sections.every(
+        (section) => section.items?.length === 0 && !hasFailedWithoutItems(section),
+      ) && <NothingFound description="Check the spelling, or try a host or guest’s name." />}
     </ScrollArea>
   );
 }
