@@ -1,4 +1,5 @@
 import { EpisodeRow, EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
+import { PodcastRow } from '@/components/catalog/PodcastRow';
 import { ScrollArea } from '@/components/ui/List';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -27,6 +28,10 @@ export function PodcastDiscovery() {
   const topRated = useTopRatedEpisodes();
   const trending = useTrendingPodcasts();
   const sections = [recentlyLogged, newEpisodes, topRated, trending];
+  // A single carousel would leave the screen nearly blank, so trending is then a list.
+  const isTrendingOnly = [recentlyLogged, newEpisodes, topRated].every(
+    ({ items }) => items?.length === 0,
+  );
 
   return (
     <ScrollArea
@@ -91,20 +96,24 @@ export function PodcastDiscovery() {
         placeholder={<CoverCarouselPlaceholder />}
         isCatalog
       >
-        {(podcasts) => (
-          <CoverCarousel>
-            {podcasts.map((podcast) => (
-              <CoverCard
-                key={podcast.id}
-                subject={podcast}
-                caption={podcast.author}
-                onPress={() => openPodcast(podcast)}
-              />
-            ))}
-          </CoverCarousel>
-        )}
+        {(podcasts) =>
+          isTrendingOnly ? (
+            podcasts.map((podcast) => <PodcastRow key={podcast.id} podcast={podcast} />)
+          ) : (
+            <CoverCarousel>
+              {podcasts.map((podcast) => (
+                <CoverCard
+                  key={podcast.id}
+                  subject={podcast}
+                  caption={podcast.author}
+                  onPress={() => openPodcast(podcast)}
+                />
+              ))}
+            </CoverCarousel>
+          )
+        }
       </ContentSection>
-      {sections.every((section) => section.items?.length === 0) && (
+      {isTrendingOnly && trending.items?.length === 0 && (
         <StateMessage
           icon={CompassIcon}
           title="Find what you’ve heard"
