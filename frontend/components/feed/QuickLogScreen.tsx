@@ -1,13 +1,17 @@
 import { EpisodeRow, EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
 import { ContentSection } from '@/components/search/ContentSection';
+import { ExpandableRows } from '@/components/search/ExpandableRows';
 import { FIND_EPISODE_ACTION } from '@/components/search/searchActions';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useNewEpisodes } from '@/hooks/queries/discovery';
+import { RECENT_FILTER, useHistory } from '@/hooks/queries/history';
 import { useListenLater } from '@/hooks/queries/listenLater';
+import { useToday } from '@/stores/clockStore';
 import { HeadphonesIcon, SearchIcon } from '@/theme/icons';
 
 /** The episodes that the user has most likely just heard. A row opens the Log Editor. */
@@ -32,18 +36,21 @@ export function QuickLogScreen() {
         }}
         placeholder={<EpisodeRowsPlaceholder count={2} />}
         header={
-          <ContentSection
-            title="New from your shows"
-            result={newEpisodes}
-            placeholder={<EpisodeRowsPlaceholder count={4} />}
-            isCatalog
-          >
-            {(episodes) =>
-              episodes.map((episode) => (
-                <EpisodeRow key={episode.id} episode={episode} opensEditor />
-              ))
-            }
-          </ContentSection>
+          <>
+            <TodayLogs />
+            <ContentSection
+              title="New from your shows"
+              result={newEpisodes}
+              placeholder={<EpisodeRowsPlaceholder count={4} />}
+              isCatalog
+            >
+              {(episodes) =>
+                episodes.map((episode) => (
+                  <EpisodeRow key={episode.id} episode={episode} opensEditor />
+                ))
+              }
+            </ContentSection>
+          </>
         }
         renderItem={({ item, index }) => (
           <>
@@ -63,5 +70,23 @@ export function QuickLogScreen() {
         }
       />
     </Screen>
+  );
+}
+
+/** A saved episode leaves the other lists, so this section confirms the save and can reopen it. */
+function TodayLogs() {
+  const today = useToday();
+  const history = useHistory(useAccount().userId, RECENT_FILTER);
+  const items = history.items?.filter((entry) => entry.listened_on === today) ?? [];
+  return (
+    <ContentSection title="Logged today" result={{ ...history, items }} placeholder={null}>
+      {(entries) => (
+        <ExpandableRows collapsedCount={1}>
+          {entries.map(({ episode }) => (
+            <EpisodeRow key={episode.id} episode={episode} opensEditor />
+          ))}
+        </ExpandableRows>
+      )}
+    </ContentSection>
   );
 }
