@@ -30,11 +30,12 @@ async function prepareDevice(context: BrowserContext, server: DevServer): Promis
   await installPreview(context, server.url);
 }
 
-export const test = base.extend<Fixtures, { server: DevServer }>({
+export const test = base.extend<Fixtures, { isSeeded: boolean; server: DevServer }>({
+  isSeeded: [true, { scope: 'worker', option: true }],
+
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
-    async ({}, provide) => {
-      const server = await startDevServer();
+    async ({ isSeeded }, provide) => {
+      const server = await (isSeeded ? startDevServer() : startDevServer('--no-seed'));
       await provide(server);
       await server.stopServer();
     },

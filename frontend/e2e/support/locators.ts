@@ -23,6 +23,10 @@ export function getText(scope: Scope, text: string | RegExp): Locator {
     .locator(OUTSIDE_UNSELECTED_TABS);
 }
 
+export function getRegion(scope: Scope, name: string): Locator {
+  return scope.getByRole('region', { name, exact: true });
+}
+
 /** The list row or feed card that contains `text`. */
 export function getRow(scope: Scope, text: string | RegExp): Locator {
   return scope.getByRole('article').filter({ hasText: text });

@@ -1,0 +1,50 @@
+import { expect, type Route } from '@playwright/test';
+
+import { launchApp, test } from './support/fixtures';
+import { getButton, getHeading, getRegion, getRow, getText } from './support/locators';
+
+test('a late response to an older query leaves the newer results', async ({ page, user }) => {
+  await launchApp(page, user, '/search');
+  const heldRoutes: Route[] = [];
+  await page.route('**/catalog/search?q=kitchen', (route) => heldRoutes.push(route));
+  await page.getByRole('searchbox').fill('kitchen');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await page.getByRole('searchbox').fill('carrier wave');
+  const results = getRegion(page, 'Podcasts').getByRole('article');
+  await expect(results).toHaveText([/Carrier Wave/]);
+
+  for (const route of heldRoutes) await route.fulfill({ response: await route.fetch() });
+
+  await expect(results).toHaveText([/Carrier Wave/]);
+});
+
+test('the Episodes section stays usable when podcast search fails', async ({ page, user }) => {
+  await page.route('**/catalog/search?q=*', (route) =>
+    route.fulfill({ status: 502, json: { code: 'catalog_unavailable' } }),
+  );
+  await launchApp(page, user, '/search');
+
+  await page.getByRole('searchbox').fill('Priya Valderrama');
+
+  await expect(getButton(getRegion(page, 'Podcasts'), 'Catalog unavailable, retry')).toBeVisible();
+  await getRow(getRegion(page, 'Episodes'), "The modem's song").click();
+  await expect(getHeading(page, "The modem's song, with Priya Valderrama")).toBeVisible();
+});
+
+test('a search shows "Nothing found" only once the catalog has answered', async ({
+  page,
+  user,
+  server,
+}) => {
+  await server.setCatalogFault('error');
+  await launchApp(page, user, '/search');
+
+  await page.getByRole('searchbox').fill('no such podcast');
+
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getText(page, 'Catalog unavailable, retry')).toBeVisible();
+  await expect(getText(page, 'Nothing found')).toBeHidden();
+  await server.setCatalogFault('none');
+  await getButton(page, 'Retry').click();
+  await expect(getText(page, 'Nothing found')).toBeVisible();
+});

@@ -1,0 +1,67 @@
+import { expect, type Page } from '@playwright/test';
+
+import { type EpisodeListItem, listNewEpisodes } from '@/services/api/generated';
+
+import { logEpisode, takeUnratedEpisode } from './support/catalog';
+import { launchApp, test } from './support/fixtures';
+import { getButton, getHeading, getRegion, getRow, selectTab } from './support/locators';
+import { submitLogEditor } from './support/logEditor';
+import type { TestUser } from './support/users';
+
+/** Logs an old episode and returns the newest episode of its podcast. */
+async function prepareNewEpisode(user: TestUser): Promise<EpisodeListItem> {
+  await logEpisode(user, await takeUnratedEpisode(user), { listened_on: '2026-01-01' });
+  const [episode] = (await listNewEpisodes({ client: user.client })).data.items;
+  if (!episode) throw new Error('listNewEpisodes returned no items.');
+  return episode;
+}
+
+async function logInThreeTaps(page: Page, episode: EpisodeListItem): Promise<void> {
+  await getButton(page, 'Log an episode').click();
+  await getRow(getRegion(page, 'New from your shows'), episode.title).click();
+  await submitLogEditor(page);
+}
+
+test('three taps from launch log a new episode', async ({ page, user }) => {
+  const episode = await prepareNewEpisode(user);
+  await launchApp(page, user);
+  const saveResponse = page.waitForResponse(`**/logs/${episode.id}`);
+
+  await logInThreeTaps(page, episode);
+
+  expect((await saveResponse).ok()).toBe(true);
+  await expect(getRow(getRegion(page, 'Logged today'), episode.title)).toBeVisible();
+  await expect(getRow(getRegion(page, 'New from your shows'), episode.title)).toBeHidden();
+});
+
+test('three taps log a new episode offline, from a list that was never opened', async ({
+  page,
+  context,
+  user,
+}) => {
+  const episode = await prepareNewEpisode(user);
+  const prefetchResponse = page.waitForResponse(/new-episodes/);
+  await launchApp(page, user);
+  await (await prefetchResponse).finished();
+  await context.setOffline(true);
+
+  await logInThreeTaps(page, episode);
+
+  await expect(getRow(getRegion(page, 'Logged today'), episode.title)).toContainText('Pending');
+});
+
+test('a bookmarked episode is in Listen later until it is logged', async ({ page, user }) => {
+  const episode = await takeUnratedEpisode(user);
+  await launchApp(page, user, `/episode/${episode.id}`);
+  await getButton(page, 'Add to Listen later').click();
+  await selectTab(page, 'Profile');
+  await getButton(page, 'Listen later').click();
+
+  await getButton(page, `Log ${episode.title}`).click();
+  await submitLogEditor(page);
+
+  await expect(getHeading(page, 'Listen later')).toBeVisible();
+  await expect(getRow(page, episode.title)).toBeHidden();
+  await selectTab(page, 'Feed');
+  await expect(getButton(page, 'Add to Listen later')).toBeVisible();
+});
