@@ -1,9 +1,20 @@
 """The posted logs of the users that the viewer follows, newest first."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, bindparam, select, true, tuple_
-from sqlalchemy.sql.selectable import LateralFromClause
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    true,
+    tuple_,
+)
 
 from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID, is_visible_to_viewer
@@ -12,14 +23,21 @@ from afterlisten.db.models.social import Follow
 from afterlisten.errors import NotFoundError
 from afterlisten.schemas.common import Page
 from afterlisten.schemas.log_entries import LogEntry
-from afterlisten.services.pagination import build_page, decode_timestamp_cursor
+from afterlisten.services.pagination import MIN_TIMESTAMP, build_page, decode_timestamp_cursor
 from afterlisten.services.projections import is_following, select_log_entry
 
 PAGE_SIZE = 20
-ROW_LIMIT = PAGE_SIZE + 1
+SAMPLED_FOLLOWEE_COUNT = 100
 
 
-def select_logs_before_cursor(user_id: SQLColumnExpression[UUID], limit: int) -> LateralFromClause:
+def inline_integer(value: int) -> ColumnElement[int]:
+    """Write `value` into the SQL text, because a generic plan does not know parameter values."""
+    return literal_column(str(value), Integer())
+
+
+def select_logs_before_cursor(
+    user_id: SQLColumnExpression[UUID], limit: int
+) -> Select[datetime | None, UUID]:
     return (
         select(Log.posted_at, Log.id)
         .where(
@@ -28,29 +46,39 @@ def select_logs_before_cursor(user_id: SQLColumnExpression[UUID], limit: int) ->
             tuple_(Log.posted_at, Log.id) < tuple_(bindparam("posted_at"), bindparam("log_id")),
         )
         .order_by(Log.posted_at.desc(), Log.id.desc())
-        .limit(limit)
+        .limit(inline_integer(limit))
         .correlate_except(Log)
-        .lateral()
     )
 
 
-# Only the ROW_LIMIT followees with the newest logs can appear on a page. Finding them first
-# reads one index entry per followee instead of ROW_LIMIT.
-NEWEST_LOG = select_logs_before_cursor(Follow.followee_id, limit=1)
-CANDIDATE_AUTHORS = (
-    select(Follow.followee_id)
-    .join(NEWEST_LOG, true())
-    .where(Follow.follower_id == VIEWER_ID, is_visible_to_viewer(Follow.followee_id))
-    .order_by(NEWEST_LOG.c.posted_at.desc(), NEWEST_LOG.c.id.desc())
-    .limit(ROW_LIMIT)
-    .subquery()
+SELECT_FOLLOWEES = select(Follow.followee_id).where(
+    Follow.follower_id == VIEWER_ID, is_visible_to_viewer(Follow.followee_id)
 )
-CANDIDATE_LOGS = select_logs_before_cursor(CANDIDATE_AUTHORS.c.followee_id, limit=ROW_LIMIT)
+
+# If the newest logs of a sample of followees fill a page, no older log can be on the page.
+# With that lower bound, the index scan of most followees ends at its first entry.
+SAMPLE = SELECT_FOLLOWEES.limit(inline_integer(SAMPLED_FOLLOWEE_COUNT)).subquery()
+NEWEST_LOG = select_logs_before_cursor(SAMPLE.c.followee_id, limit=1).lateral()
+MIN_POSTED_AT = (
+    select(NEWEST_LOG.c.posted_at)
+    .join_from(SAMPLE, NEWEST_LOG, true())
+    .order_by(NEWEST_LOG.c.posted_at.desc())
+    .offset(inline_integer(PAGE_SIZE))
+    .limit(inline_integer(1))
+    .scalar_subquery()
+)
+
+FOLLOWEES = SELECT_FOLLOWEES.subquery()
+CANDIDATE_LOGS = (
+    select_logs_before_cursor(FOLLOWEES.c.followee_id, limit=PAGE_SIZE + 1)
+    .where(Log.posted_at >= func.coalesce(MIN_POSTED_AT, MIN_TIMESTAMP))
+    .lateral()
+)
 SELECT_PAGE = (
     select(select_log_entry(CANDIDATE_LOGS.c.id), CANDIDATE_LOGS.c.posted_at, CANDIDATE_LOGS.c.id)
-    .join_from(CANDIDATE_AUTHORS, CANDIDATE_LOGS, true())
+    .join_from(FOLLOWEES, CANDIDATE_LOGS, true())
     .order_by(CANDIDATE_LOGS.c.posted_at.desc(), CANDIDATE_LOGS.c.id.desc())
-    .limit(ROW_LIMIT)
+    .limit(inline_integer(PAGE_SIZE + 1))
 )
 
 SELECT_ENTRY = select(select_log_entry(Log.id)).where(

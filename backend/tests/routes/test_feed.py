@@ -1,8 +1,11 @@
 from datetime import UTC, date, datetime
 
 import pytest
+from sqlalchemy import update
 
+from afterlisten.db.models.accounts import Account
 from afterlisten.db.models.social import Like
+from afterlisten.services.feed import PAGE_SIZE, SAMPLED_FOLLOWEE_COUNT
 from tests.log_api import delete_log, fetch_json, get_item_ids, get_log_ids, save_log
 from tests.pagination import fetch_all_items
 
@@ -18,11 +21,47 @@ async def fetch_feed_ids(client, user):
     return get_item_ids(await fetch_all_items(client, "/feed", user))
 
 
+async def create_logs_by_new_followees(factory, viewer, followee_count, **values):
+    episode = await factory.create_episode()
+    logs = []
+    for _ in range(followee_count):
+        followee = await factory.create_user()
+        await factory.create_follow(viewer, followee)
+        logs.append(await factory.create_log(followee, episode, **values))
+    return logs
+
+
 async def test_feed_is_sorted_by_posted_at(client, factory, viewer, followee):
     newer = await factory.create_log(followee, listened_on=date(2020, 1, 1))
     older = await factory.create_log(followee, posted_at=datetime(2025, 1, 1, tzinfo=UTC))
 
     assert await fetch_feed_ids(client, viewer) == get_log_ids(newer, older)
+
+
+async def test_feed_of_more_followees_than_the_sample_is_complete(client, factory, viewer):
+    logs = await create_logs_by_new_followees(factory, viewer, SAMPLED_FOLLOWEE_COUNT + PAGE_SIZE)
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(*reversed(logs))
+
+
+async def test_feed_continues_after_a_page_of_distinct_followees(client, factory, viewer):
+    logs = await create_logs_by_new_followees(factory, viewer, PAGE_SIZE + 1)
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(*reversed(logs))
+
+
+async def test_newer_logs_of_suspended_followees_displace_no_entry(
+    client, factory, owner_connection, viewer, followee
+):
+    log = await factory.create_log(followee)
+    await create_logs_by_new_followees(factory, viewer, PAGE_SIZE + 1)
+    await owner_connection.execute(
+        update(Account)
+        .where(Account.id.not_in([viewer.id, followee.id]))
+        .values(suspended_at=datetime.now(UTC))
+    )
+
+    assert await fetch_feed_ids(client, viewer) == get_log_ids(log)
 
 
 async def test_feed_lists_only_followed_users(client, factory, viewer, followee):
