@@ -4,7 +4,7 @@ from dataclasses import asdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, any_, bindparam, exists, func, select, true
+from sqlalchemy import ARRAY, Double, Integer, any_, bindparam, cast, exists, func, select, true
 
 from afterlisten.clients.podcast_index import MAX_PODCASTS_PER_REQUEST
 from afterlisten.db.database import Database, UserTransaction
@@ -20,7 +20,7 @@ from afterlisten.services.catalog.freshness import ARE_RECENT_EPISODES_FRESH
 from afterlisten.services.catalog.ratings import build_weighted_average, select_rated_episode
 from afterlisten.services.catalog.scheduling import FRESH
 from afterlisten.services.catalog.search import build_podcast_items
-from afterlisten.services.projections import select_episode_list_item
+from afterlisten.services.projections import Expression, select_episode_list_item
 
 NEW_EPISODE_LIMIT = 20
 VIEWER_LOG_LIMIT = 1000
@@ -82,12 +82,15 @@ RECENT_RATINGS = (
     .limit(RECENT_RATING_LIMIT)
     .subquery()
 )
+# Half points are integers, which PostgreSQL sums several times faster than numeric values.
+RECENT_HALF_POINTS = func.sum(cast(RECENT_RATINGS.c.rating * 2, Integer))
+RECENT_RATING_SUM: Expression = cast(RECENT_HALF_POINTS, Double()) * 0.5
 SELECT_TOP_RATED = (
     select(select_rated_episode(RECENT_RATINGS.c.episode_id))
     .select_from(RECENT_RATINGS)
     .group_by(RECENT_RATINGS.c.episode_id)
     .order_by(
-        build_weighted_average(func.sum(RECENT_RATINGS.c.rating), func.count()).desc(),
+        build_weighted_average(RECENT_RATING_SUM, func.count()).desc(),
         RECENT_RATINGS.c.episode_id.desc(),
     )
     .limit(TOP_RATED_LIMIT)

@@ -37,12 +37,19 @@ VISIBLE_PROFILES = select(Profile.id, Profile.handle, Profile.search_name).where
 )
 
 # An exact match sorts first among the prefix matches, so the limits never exclude it.
-CANDIDATES = union(
+PREFIX_MATCHES = union(
     *(
         VISIBLE_PROFILES.where(column.like(PREFIX_PATTERN)).order_by(column).limit(MAX_RESULTS)
         for column in (Profile.search_text, Profile.search_name)
-    ),
-    VISIBLE_PROFILES.where(CONTAINS_QUERY).limit(MAX_SUBSTRING_CANDIDATES),
+    )
+).cte("prefix_matches")
+# Substring matches rank last, and their index scan grows with the number of users.
+NEEDS_MORE_RESULTS = (
+    select(func.count() < MAX_RESULTS).select_from(PREFIX_MATCHES).scalar_subquery()
+)
+CANDIDATES = union(
+    select(PREFIX_MATCHES),
+    VISIBLE_PROFILES.where(NEEDS_MORE_RESULTS, CONTAINS_QUERY).limit(MAX_SUBSTRING_CANDIDATES),
 ).subquery("candidates")
 
 SELECT_MATCHES = (

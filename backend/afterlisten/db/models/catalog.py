@@ -47,6 +47,8 @@ class Episode(Base):
     __table_args__ = (
         CheckConstraint("duration_sec > 0", name="duration_positive"),
         Index(None, "podcast_id", "published_at", "id"),
+        # Lets statistics read the episodes of a user's logs with index-only scans.
+        Index("ix_episodes_durations", "id", postgresql_include=["podcast_id", "duration_sec"]),
         build_search_index("episodes", "title"),
     )
 

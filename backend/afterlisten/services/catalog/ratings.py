@@ -28,7 +28,7 @@ def build_weighted_average(
 ) -> ColumnElement[float]:
     """Average the ratings together with PRIOR_RATING_COUNT ratings of PRIOR_RATING."""
     weighted_sum = rating_sum + PRIOR_RATING * PRIOR_RATING_COUNT
-    return cast(weighted_sum / (rating_count + PRIOR_RATING_COUNT), Double())
+    return cast(weighted_sum / cast(rating_count + PRIOR_RATING_COUNT, Double()), Double())
 
 
 def select_rated_episode(episode_id: Expression) -> ColumnElement[Any]:
