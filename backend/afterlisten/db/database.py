@@ -6,6 +6,7 @@ from typing import Any, NoReturn
 from uuid import UUID
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import CursorResult, Executable, NullPool, bindparam, event, func, select
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.exc import DisconnectionError
@@ -72,6 +73,7 @@ class Database:
             pool_size=POOL_SIZE,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
+            json_deserializer=from_json,
             # Keeps review text out of exception messages, and so out of the server's logs.
             hide_parameters=True,
         )

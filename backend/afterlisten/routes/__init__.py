@@ -22,16 +22,17 @@ from afterlisten.routes import (
     reports,
 )
 
+# A request is matched against each route in turn, so the most requested routers come first.
 ROUTERS = [
+    feed.router,
+    episodes.router,
     account.router,
     activity.router,
     auth.router,
     blocks.router,
     catalog.router,
     discovery.router,
-    episodes.router,
     exports.router,
-    feed.router,
     follows.router,
     health.router,
     history.router,

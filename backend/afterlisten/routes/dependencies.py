@@ -36,15 +36,10 @@ BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(au
 
 
 def read_session_claims(connection: HTTPConnection) -> SessionClaims:
-    """Verify the Bearer token once per request. The rate limit and the route both need it."""
-    claims: SessionClaims | None = getattr(connection.state, "session_claims", None)
-    if claims is None:
-        scheme, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
-        if scheme.lower() != "bearer":
-            raise UnauthenticatedError("The Authorization header must hold a Bearer token.")
-        claims = decode_session_token(token, connection.app.state.settings.session_secret)
-        connection.state.session_claims = claims
-    return claims
+    scheme, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
+    if scheme.lower() != "bearer":
+        raise UnauthenticatedError("The Authorization header must hold a Bearer token.")
+    return decode_session_token(token, connection.app.state.settings.session_secret)
 
 
 async def get_session_claims(connection: HTTPConnection, _bearer: BearerDep) -> SessionClaims:
@@ -55,18 +50,23 @@ async def get_session_claims(connection: HTTPConnection, _bearer: BearerDep) -> 
 SessionClaimsDep = Annotated[SessionClaims, Depends(get_session_claims)]
 
 
-async def begin_transaction(
-    database: DatabaseDep, claims: SessionClaimsDep
-) -> AsyncIterator[UserTransaction]:
-    async with begin_session_transaction(database, claims) as transaction:
-        yield transaction
+def build_transaction_dependency(
+    *, require_profile: bool = True, reuse_plans: bool = False
+) -> object:
+    # FastAPI resolves each nested dependency on every request, so this one has as few as possible.
+    async def begin_transaction(
+        connection: HTTPConnection, _bearer: BearerDep
+    ) -> AsyncIterator[UserTransaction]:
+        async with begin_session_transaction(
+            await get_database(connection),
+            read_session_claims(connection),
+            require_profile=require_profile,
+            reuse_plans=reuse_plans,
+        ) as transaction:
+            yield transaction
 
-
-async def begin_account_transaction(
-    database: DatabaseDep, claims: SessionClaimsDep
-) -> AsyncIterator[UserTransaction]:
-    async with begin_session_transaction(database, claims, require_profile=False) as transaction:
-        yield transaction
+    # scope="function" commits before the response is sent.
+    return Depends(begin_transaction, scope="function")
 
 
 async def get_viewer_id(database: DatabaseDep, claims: SessionClaimsDep) -> UUID:
@@ -74,11 +74,15 @@ async def get_viewer_id(database: DatabaseDep, claims: SessionClaimsDep) -> UUID
         return transaction.user_id
 
 
-# One transaction per request. scope="function" commits before the response is sent.
-TransactionDep = Annotated[UserTransaction, Depends(begin_transaction, scope="function")]
+# One transaction per request.
+TransactionDep = Annotated[UserTransaction, build_transaction_dependency()]
 # The same, for routes that an account may call before it has a profile.
 AccountTransactionDep = Annotated[
-    UserTransaction, Depends(begin_account_transaction, scope="function")
+    UserTransaction, build_transaction_dependency(require_profile=False)
+]
+# The same without planning per request. Only for queries with one best plan for all parameters.
+GenericPlanTransactionDep = Annotated[
+    UserTransaction, build_transaction_dependency(reuse_plans=True)
 ]
 # For routes that wait on the network. It holds no connection, so they open short transactions.
 ViewerIdDep = Annotated[UUID, Depends(get_viewer_id)]
