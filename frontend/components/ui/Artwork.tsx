@@ -6,7 +6,7 @@ import type { EpisodeListItem, PodcastListItem } from '@/services/api/generated'
 import { getEpisodePodcast } from '@/services/catalog/episodes';
 import { getIdentityColor } from '@/theme/colors';
 import { durations, radii } from '@/theme/metrics';
-import { useTheme } from '@/theme/theme';
+import { createThemedStyles, useStyles, useTheme } from '@/theme/theme';
 import type { TextVariant } from '@/theme/typography';
 import { getInitials } from '@/utils/text';
 
@@ -46,6 +46,7 @@ export function Artwork({
   size: keyof typeof ARTWORK_SIZES;
 }) {
   const { colors } = useTheme();
+  const styles = useStyles(themedStyles);
   const { uri, skipImage, fallbackColor, initials } = useArtworkSource(subject);
   const { size: side, radius, textVariant } = ARTWORK_SIZES[size];
   const backgroundColor = uri ? colors.raised : fallbackColor;
@@ -72,6 +73,13 @@ export function Artwork({
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-});
+const themedStyles = createThemedStyles((colors) => ({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Outlines a black or white cover, which would otherwise merge with the page.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+}));

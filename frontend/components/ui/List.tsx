@@ -9,6 +9,8 @@ const SCROLL_PROPS = {
   contentContainerStyle: { flexGrow: 1, paddingBottom: spacing.xl },
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',
+  // Lets a hardware keyboard scroll content that holds no control.
+  tabIndex: 0,
 } satisfies ScrollViewProps;
 
 // Rows are added at the top only after the user's own action, so they should come into view.

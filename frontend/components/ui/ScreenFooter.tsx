@@ -13,6 +13,8 @@ const themedStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: GUTTER,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
     backgroundColor: colors.page,
   },
 }));

@@ -9,6 +9,12 @@ import {
   textVariants,
 } from '@/theme/typography';
 
+// Keeps a single word from standing alone on the last line of centered text.
+const BALANCED_LINE_PROPS = {
+  textBreakStrategy: 'balanced',
+  lineBreakStrategyIOS: 'push-out',
+} satisfies NativeTextProps;
+
 type Props = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -39,6 +45,7 @@ export function Text({
         tabular && styles.tabular,
         style,
       ]}
+      {...(centered && BALANCED_LINE_PROPS)}
       {...props}
     />
   );
