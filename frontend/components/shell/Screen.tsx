@@ -35,7 +35,7 @@ export function Screen({ title, isTabRoot, actions, backdrop, children }: Props)
       {backdrop}
       <Row style={[styles.topBar, isTabRoot && styles.tabRootBar]}>
         {!isTabRoot && <IconButton icon={ChevronLeftIcon} label="Back" onPress={goBack} />}
-        <Column fill>
+        <Column fill style={styles.title}>
           {title !== undefined && (
             <Text
               role="heading"
@@ -59,4 +59,5 @@ const themedStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   topBar: { minHeight: 52, paddingHorizontal: spacing.xs },
   tabRootBar: { paddingLeft: GUTTER },
+  title: { marginRight: spacing.md },
 }));

@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useSessionStore } from '@/stores/sessionStore';
 import { CircleAlertIcon, CircleCheckIcon } from '@/theme/icons';
 import { GUTTER, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
@@ -22,8 +23,15 @@ const TOAST_CONFIG: ToastConfig = {
 /** A native modal covers the root host, so each modal mounts its own. The last mounted one is used. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // At the bottom of Sign-in, a toast would cover the button that it asks the user to tap again.
+  const position = useSessionStore((state) => (state.session ? 'bottom' : 'top'));
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      position={position}
+      topOffset={insets.top + spacing.lg}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
 
