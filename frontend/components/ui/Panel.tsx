@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { radii, spacing } from '@/theme/metrics';
@@ -14,10 +14,10 @@ export function Panel({ tone, style, ...props }: ViewProps & { tone?: Tone }) {
 }
 
 /** A panel of rows with dividers between them. */
-export function RowGroup({ children, ...props }: ViewProps & { children: ReactNode }) {
+export function RowGroup({ children, style, ...props }: ViewProps) {
   const styles = useStyles(themedStyles);
   return (
-    <Panel style={styles.group} {...props}>
+    <Panel style={[styles.group, style]} {...props}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={styles.divider} />}
