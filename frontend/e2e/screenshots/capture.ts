@@ -9,24 +9,28 @@ import { REAL_CATALOG_SCENES } from './scenes/realCatalog';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-const DEVICES = [
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-];
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
 // With a key, the dev server uses Podcast Index and seeds none of the logs that SCENES show.
 const scenes = process.env.PODCAST_INDEX_API_KEY ? REAL_CATALOG_SCENES : SCENES;
 
 for (const [name, openScene] of Object.entries(scenes)) {
   test(name, async ({ page, sceneContext }) => {
-    await openScene(sceneContext);
     const devTools = await page.context().newCDPSession(page);
-    for (const { viewport, insets } of DEVICES) {
+
+    async function emulatePhone({ viewport, insets }: typeof LARGE_PHONE) {
       await page.setViewportSize(viewport);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    }
+
+    await emulatePhone(LARGE_PHONE);
+    await openScene(sceneContext);
+    for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
+      await emulatePhone(phone);
       for (const scheme of COLOR_SCHEMES) {
         await setColorScheme(page, scheme);
-        const fileName = `${name}.${viewport.width}.${scheme}.png`;
+        const fileName = `${name}.${phone.viewport.width}.${scheme}.png`;
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       }
     }
