@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Panel } from '@/components/ui/Panel';
@@ -43,14 +45,23 @@ export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
         </Text>
         <LogMarks log={log} />
       </Row>
-      {log.review !== null && <Text>{log.review}</Text>}
-      <Row gap="sm">
-        <Row fill gap="sm" wrap>
-          <UnsentBadge episodeId={episode.id} />
-          {draftNote}
-        </Row>
-        <Button title="Edit log" size="small" onPress={() => openLogEditor(episode)} />
+      {/* A short review shares its line with the button. */}
+      <Row gap="sm" wrap>
+        {log.review !== null && <Text style={styles.review}>{log.review}</Text>}
+        <UnsentBadge episodeId={episode.id} />
+        {draftNote}
+        <Button
+          title="Edit log"
+          size="small"
+          onPress={() => openLogEditor(episode)}
+          style={styles.editButton}
+        />
       </Row>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  review: { maxWidth: '100%' },
+  editButton: { marginLeft: 'auto' },
+});
