@@ -1,7 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { followUser } from '@/services/api/generated';
-
 import { logEpisode, takeUnratedEpisode } from './support/catalog';
 import { launchApp, test } from './support/fixtures';
 import {
@@ -20,6 +18,7 @@ import {
   submitLogEditor,
 } from './support/logEditor';
 import { getHandleField, signInWithNewAccount } from './support/onboarding';
+import { addFollow, getNewPostsButton } from './support/social';
 
 test('1. a fresh account completes Onboarding and starts empty', async ({ page }) => {
   await signInWithNewAccount(page);
@@ -130,7 +129,7 @@ test('8. a deleted log leaves History, Stats and a follower’s feed', async ({
   const episode = await takeUnratedEpisode(user);
   await logEpisode(user, episode, { rating: 8 });
   const follower = await createUser();
-  await followUser({ client: follower.client, path: { user_id: user.id } });
+  await addFollow(follower, user);
   const followerPage = await openDevice();
   await launchApp(followerPage, follower);
   await expect(getRow(followerPage, episode.title)).toBeVisible();
@@ -161,7 +160,7 @@ test('9. a log from another device arrives in the New posts pill', async ({
 }) => {
   const author = await createUser();
   const episode = await takeUnratedEpisode(author);
-  await followUser({ client: user.client, path: { user_id: author.id } });
+  await addFollow(user, author);
   await launchApp(page, user);
   await expect(getButton(page, 'Find people')).toBeVisible();
   const authorPage = await openDevice();
@@ -170,7 +169,7 @@ test('9. a log from another device arrives in the New posts pill', async ({
   await getButton(authorPage, 'Log').click();
   await getButton(authorPage, 'Save').click();
 
-  const pill = getButton(page, 'New posts, 1');
+  const pill = getNewPostsButton(page, 1);
   await expect(pill).toBeVisible({ timeout: 5000 });
   await pill.click();
   await expect(getRow(page, episode.title)).toContainText(author.handle);
