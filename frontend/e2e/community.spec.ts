@@ -49,6 +49,25 @@ test('undoing a like removes its activity entry', async ({ page, user, friend })
   await expect(getHeading(page, 'No activity yet')).toBeVisible();
 });
 
+test('the Log Editor offers the spoiler switch once there is review text', async ({
+  page,
+  user,
+}) => {
+  const { episode } = await postLog(user);
+  await launchApp(page, user, `/episode/${episode.id}`);
+  await getButton(page, 'Edit log').click();
+  const spoilerSwitch = page.getByRole('switch', { name: 'Contains spoilers' });
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await expect(spoilerSwitch).toBeHidden();
+
+  await page.getByRole('textbox', { name: 'Review' }).fill('The ending.');
+  await spoilerSwitch.click();
+  const saveResponse = page.waitForResponse(`**/logs/${episode.id}`);
+  await getButton(page, 'Save').click();
+
+  expect(await (await saveResponse).json()).toMatchObject({ spoiler: true });
+});
+
 test('a spoiler is covered until tapped, unless the reader logged the episode', async ({
   page,
   user,
