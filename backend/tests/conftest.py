@@ -6,7 +6,7 @@ import pytest
 from afterlisten.clients.transports import Transports
 from afterlisten.db.database import create_owner_engine
 from afterlisten.db.models import Base
-from afterlisten.main import create_app
+from afterlisten.main import create_api, create_app
 from afterlisten.settings import Settings
 from dev import databases
 from tests.factory import Factory
@@ -66,12 +66,19 @@ def settings(database_url):
     )
 
 
+@pytest.fixture(scope="session")
+def session_api():
+    """Shared by all tests, because FastAPI takes longer to build the routes than a test runs."""
+    return create_api()
+
+
 @pytest.fixture
-async def app(settings, owner_connection, google_transport, podcast_index_transport):
+async def app(session_api, settings, owner_connection, google_transport, podcast_index_transport):
+    """The API with new state: its own pool, caches, rate limits and fakes."""
     transports = Transports(google=google_transport, podcast_index=podcast_index_transport)
-    app = create_app(settings, transports)
-    async with app.router.lifespan_context(app):
-        yield app
+    session_api.state = create_app(settings, transports).state
+    async with session_api.router.lifespan_context(session_api):
+        yield session_api
 
 
 @pytest.fixture
