@@ -1,3 +1,6 @@
+// A zone west of UTC with daylight saving time exposes calendar dates that pass through UTC.
+process.env.TZ = 'America/New_York';
+
 const PLATFORM_INDEPENDENT_TESTS =
   '/__tests__/(utils|theme|stores|services/(api|catalog|live|logs|offline))/';
 

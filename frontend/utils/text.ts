@@ -3,6 +3,11 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
+function getCommonPrefixLength(first: string[], second: string[]): number {
+  const differenceIndex = first.findIndex((codePoint, index) => codePoint !== second[index]);
+  return differenceIndex === -1 ? first.length : differenceIndex;
+}
+
 /**
  * Returns `nextText` with the edit that produced it from `previousText` shortened to fit
  * `maxLength` code points. Typing in the middle of a full field therefore never removes its end.
@@ -12,13 +17,15 @@ export function limitTextEdit(previousText: string, nextText: string, maxLength:
   const next = [...nextText];
   if (next.length <= maxLength) return nextText;
 
-  let prefixLength = 0;
-  while (prefixLength < previous.length && previous[prefixLength] === next[prefixLength]) {
-    prefixLength += 1;
-  }
-  const suffix = previous.slice(prefixLength);
-  const keptSuffix = nextText.endsWith(suffix.join('')) ? suffix : [];
-  return [...next.slice(0, maxLength - keptSuffix.length), ...keptSuffix].join('');
+  const prefixLength = getCommonPrefixLength(previous, next);
+  const suffixLength = getCommonPrefixLength(
+    previous.slice(prefixLength).reverse(),
+    next.slice(prefixLength).reverse(),
+  );
+  const excessLength = next.length - maxLength;
+  const editEndIndex = next.length - suffixLength;
+  next.splice(Math.max(0, editEndIndex - excessLength), excessLength);
+  return next.join('');
 }
 
 /** Returns the first letter or digit of up to `maxCount` words. */

@@ -1,0 +1,85 @@
+import { assert, property, string } from 'fast-check';
+
+import {
+  countCodePoints,
+  getInitials,
+  limitTextEdit,
+  normalizeSearchText,
+  splitLinks,
+  truncateAtWord,
+} from '@/utils/text';
+
+describe('countCodePoints', () => {
+  it('counts a surrogate pair once', () => {
+    expect(countCodePoints('a😀')).toBe(2);
+  });
+});
+
+describe('limitTextEdit', () => {
+  it.each([
+    ['keeps an edit that fits', 'abc', 'abcde', 'abcde'],
+    ['ignores typing at the end of a full field', 'abcde', 'abcdeX', 'abcde'],
+    ['ignores typing in the middle of a full field', 'abcde', 'abXcde', 'abcde'],
+    ['shortens a paste in the middle', 'abc', 'aWXYZbc', 'aWXbc'],
+    ['shortens a paste that replaces a selection', 'abcde', 'aWXYZde', 'aWXde'],
+    ['does not split a surrogate pair', 'abcd', 'abcd😀😀', 'abcd😀'],
+  ])('%s', (_, previousText, nextText, expected) => {
+    expect(limitTextEdit(previousText, nextText, 5)).toBe(expected);
+  });
+
+  it('never returns more than maxLength code points', () => {
+    const text = string({ unit: 'binary' });
+    assert(
+      property(text, text, (previousText, insertedText) => {
+        const result = limitTextEdit(previousText, insertedText + previousText, 5);
+        expect(countCodePoints(result)).toBeLessThanOrEqual(5);
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('getInitials', () => {
+  it.each([
+    ['maya okafor lund', 'MO'],
+    ['  élodie  ', 'É'],
+    ['“Quoted” & 99', 'Q9'],
+    ['山田 太郎', '山太'],
+    ['😀', ''],
+  ])('returns the initials of "%s"', (text, expected) => {
+    expect(getInitials(text, 2)).toBe(expected);
+  });
+});
+
+describe('normalizeSearchText', () => {
+  it('ignores case, accents and character width', () => {
+    expect(normalizeSearchText('JOSÉ Ｃafé')).toBe('jose cafe');
+  });
+});
+
+describe('splitLinks', () => {
+  it('leaves the punctuation of the sentence outside a link', () => {
+    expect(splitLinks('Notes (https://example.com/a?b=1).')).toEqual([
+      { text: 'Notes (', isLink: false },
+      { text: 'https://example.com/a?b=1', isLink: true },
+      { text: ').', isLink: false },
+    ]);
+  });
+
+  it.each(['javascript:alert(1)', 'afterlisten://settings', 'tel:555'])(
+    'does not link %s',
+    (text) => {
+      expect(splitLinks(text)).toEqual([{ text, isLink: false }]);
+    },
+  );
+});
+
+describe('truncateAtWord', () => {
+  it.each([
+    ['keeps a text that fits', 'One two', 'One two'],
+    ['drops a cut word and the punctuation before it', 'One, second', 'One…'],
+    ['cuts a text without spaces between code points', '😀'.repeat(8), `${'😀'.repeat(7)}…`],
+  ])('%s', (_, text, expected) => {
+    expect(truncateAtWord(text, 7)).toBe(expected);
+  });
+});
