@@ -4,7 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { QueryScope } from '@/components/shell/QueryScope';
 import { ThemeRoot } from '@/components/shell/ThemeRoot';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { ToastOverlay } from '@/components/shell/ToastOverlay';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useDeviceEvents } from '@/hooks/useDeviceEvents';
 import { useSplashScreen } from '@/hooks/useSplashScreen';
@@ -37,7 +37,7 @@ export default function RootLayout() {
               </Stack.Protected>
             </Stack>
           </QueryScope>
-          <ToastHost />
+          <ToastOverlay />
         </ThemeRoot>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { ToastHost } from '@/components/ui/ToastHost';
 import { goBack } from '@/hooks/useAppNavigation';
 import { createThemedStyles, useStyles } from '@/theme/theme';
 
@@ -30,7 +29,6 @@ export function ModalScreen({ title, closeTitle = 'Cancel', children }: Props) {
         <Column fill />
       </Row>
       {children}
-      <ToastHost />
     </View>
   );
 }
