@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Modal, Platform, Pressable, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, radii, spacing } from '@/theme/metrics';
@@ -39,17 +39,19 @@ export function ActionSheet({ visible, title, actions, onClose }: Props) {
       onRequestClose={onClose}
       onDismiss={runSelectedAction}
     >
-      <View style={styles.scrim}>
+      <View onAccessibilityEscape={onClose} style={[styles.scrim, { paddingTop: insets.top }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          {actions.map((action) => (
-            <View key={action.title} style={styles.action}>
-              <MenuRow {...action} trailing={null} onPress={() => selectAction(action)} />
-            </View>
-          ))}
+          <ScrollView alwaysBounceVertical={false}>
+            {actions.map((action) => (
+              <View key={action.title} style={styles.action}>
+                <MenuRow {...action} trailing={null} onPress={() => selectAction(action)} />
+              </View>
+            ))}
+          </ScrollView>
           <Button title="Cancel" variant="secondary" onPress={onClose} style={styles.cancel} />
         </View>
       </View>
@@ -61,6 +63,7 @@ const themedStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   dismissArea: { flex: 1 },
   sheet: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
