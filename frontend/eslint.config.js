@@ -32,6 +32,17 @@ const nativeControls = {
   message: 'Use the control in @/components/ui.',
 };
 
+// Node and Chromium have these, so no test would notice that Hermes does not.
+const missingIntlClasses = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+].map((property) => ({ object: 'Intl', property, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'services/api/generated', 'expo-env.d.ts', 'test-results']),
   expoConfig,
@@ -62,6 +73,7 @@ module.exports = defineConfig([
         },
       ],
       'no-restricted-imports': ['error', ...barrelImports, nativeControls],
+      'no-restricted-properties': ['error', ...missingIntlClasses],
     },
   },
   {
