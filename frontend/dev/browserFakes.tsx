@@ -81,11 +81,8 @@ export const browserFakes: Omit<Dependencies, 'apiUrl' | 'requestGoogleIdToken'>
     link.click();
   },
 
-  async pickFileForUpload(fieldName) {
+  async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    if (!file) return null;
-    const form = new FormData();
-    form.append(fieldName, file);
-    return form;
+    return file ? { byteCount: file.size, formValue: file, deleteCopy: () => {} } : null;
   },
 };

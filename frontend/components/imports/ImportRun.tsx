@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { ListItem } from '@/components/ui/ListRow';
-import { LoadFailureNotice } from '@/components/ui/LoadFailure';
 import { Meter } from '@/components/ui/Meter';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useImportRunner } from '@/hooks/queries/imports';
+import { getErrorMessage } from '@/services/api/errors';
 import type { ImportDetail, ImportPodcast } from '@/services/api/generated';
-import { CircleCheckIcon, ClockIcon } from '@/theme/icons';
+import { CircleCheckIcon, ClockIcon, TriangleAlertIcon } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
 import { formatCount, formatNumber } from '@/utils/format';
 
@@ -30,9 +33,6 @@ export function ImportRun({ detail }: { detail: ImportDetail }) {
         <Meter label="Podcasts imported" value={completedCount} max={podcasts.length} />
         <Text color="textSecondary">{`${formatNumber(completedCount)} of ${formatCount(podcasts.length, 'podcast')}. If you leave, you can resume later.`}</Text>
       </Column>
-      {error && (
-        <LoadFailureNotice state={{ error, isFetching: false, refetch: resumeImport }} isCatalog />
-      )}
       <List
         data={podcasts}
         extraData={activeId}
@@ -40,6 +40,16 @@ export function ImportRun({ detail }: { detail: ImportDetail }) {
           <PodcastProgressRow podcast={item} isActive={item.id === activeId} />
         )}
       />
+      {error && (
+        <ScreenFooter>
+          <Notice
+            icon={TriangleAlertIcon}
+            tone="warning"
+            message={getErrorMessage('Your progress is saved', error)}
+          />
+          <Button title="Resume import" onPress={resumeImport} />
+        </ScreenFooter>
+      )}
     </>
   );
 }

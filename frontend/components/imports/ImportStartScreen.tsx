@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListItem } from '@/components/ui/ListRow';
 import { IconTile, MenuRow } from '@/components/ui/MenuRow';
+import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowGroup } from '@/components/ui/Panel';
@@ -13,7 +14,8 @@ import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useImports, useImportUpload } from '@/hooks/queries/imports';
+import { useImports } from '@/hooks/queries/imports';
+import { MAX_UPLOAD_MEGABYTES, useImportUpload } from '@/hooks/queries/importUpload';
 import type { ImportSummary } from '@/services/api/generated';
 import { useToday } from '@/stores/clockStore';
 import { CircleAlertIcon, UploadIcon } from '@/theme/icons';
@@ -25,7 +27,7 @@ import { IMPORT_SOURCES } from './importTexts';
 
 export function ImportStartScreen() {
   const imports = useImports();
-  const { uploadFile, isUploading, errorMessage } = useImportUpload();
+  const { uploadFile, isUploading, sentPercent, errorMessage } = useImportUpload();
   return (
     <Screen title="Import history">
       <PagedList
@@ -42,6 +44,7 @@ export function ImportStartScreen() {
       />
       <ScreenFooter>
         {errorMessage && <Notice icon={CircleAlertIcon} tone="error" message={errorMessage} />}
+        {sentPercent !== null && <UploadProgress percent={sentPercent} />}
         <Button title="Choose a file" icon={UploadIcon} busy={isUploading} onPress={uploadFile} />
       </ScreenFooter>
     </Screen>
@@ -65,7 +68,21 @@ function ImportInstructions() {
           </Row>
         ))}
       </RowGroup>
+      <Text variant="caption" color="textTertiary">
+        {`A file can have up to ${MAX_UPLOAD_MEGABYTES} MB and 100,000 played episodes. Only you can see an upload, and it’s deleted after 7 days if you don’t import it.`}
+      </Text>
     </Column>
+  );
+}
+
+function UploadProgress({ percent }: { percent: number }) {
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" tabular>
+        {percent < 100 ? `Uploading… ${percent}%` : 'Reading your file…'}
+      </Text>
+      <Meter label="Upload" value={percent} max={100} />
+    </>
   );
 }
 

@@ -1,18 +1,11 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { goBack } from '@/hooks/useAppNavigation';
-import {
-  getErrorBody,
-  getErrorKind,
-  getErrorMessage,
-  getRetryAfterMs,
-} from '@/services/api/errors';
+import { getErrorMessage, getRetryAfterMs } from '@/services/api/errors';
 import {
   advanceImport,
   confirmImport,
-  createImport,
   getImport,
   type ImportDetail,
   listImports,
@@ -26,9 +19,9 @@ import { formatCount, joinDetails } from '@/utils/format';
 
 import { createPagedQuery, createQuery, usePagedQuery } from './queryHelpers';
 
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 // One step waits for up to three paced catalog requests.
 const STEP_TIMEOUT_MS = 2 * 60_000;
+const MAX_STEP_RETRY_COUNT = 3;
 
 const IMPORT_LIST_QUERY = createPagedQuery(['imports'], 'none', (cursor, signal) =>
   listImports({ query: { cursor }, signal }),
@@ -40,9 +33,16 @@ function createImportQuery(importId: string) {
   );
 }
 
-function storeImport(queryClient: QueryClient, detail: ImportDetail): void {
+export function storeImport(queryClient: QueryClient, detail: ImportDetail): void {
   queryClient.setQueryData(createImportQuery(detail.id).queryKey, detail);
   void queryClient.invalidateQueries({ queryKey: IMPORT_LIST_QUERY.queryKey });
+}
+
+/** Logs appear in most queries, so all but those of the import itself become stale. */
+function invalidateOtherQueries(queryClient: QueryClient, importId: string): void {
+  void queryClient.invalidateQueries({
+    predicate: (query) => isRefetchable(query) && !query.queryKey.includes(importId),
+  });
 }
 
 export function useImports() {
@@ -59,34 +59,6 @@ export function useUnmatchedRows(importId: string) {
       listUnmatchedRows({ path: { import_id: importId }, query: { cursor }, signal }),
     ),
   );
-}
-
-export function useImportUpload() {
-  const queryClient = useQueryClient();
-  const { pickFileForUpload } = useDependencies();
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn() {
-      const form = await pickFileForUpload('file');
-      if (!form) return;
-      form.append('time_zone', Intl.DateTimeFormat().resolvedOptions().timeZone);
-      // The generated serializer accepts only a Blob, so the form is sent as it is.
-      const { data } = await createImport({
-        body: form as never,
-        bodySerializer: null,
-        timeout: UPLOAD_TIMEOUT_MS,
-      });
-      storeImport(queryClient, data);
-      router.navigate(`/imports/${data.id}`);
-    },
-  });
-  // The server words its refusal of a file for the user.
-  const refusalMessage =
-    getErrorKind(error) === 'refused' ? getErrorBody(error)?.message : undefined;
-  return {
-    uploadFile: () => mutate(),
-    isUploading: isPending,
-    errorMessage: error && (refusalMessage ?? getErrorMessage('Couldn’t upload the file', error)),
-  };
 }
 
 export function useImportConfirmation(importId: string) {
@@ -106,7 +78,8 @@ export function useImportRunner(importId: string) {
   const { mutate, data, status, error } = useMutation({
     mutationFn: async () =>
       (await advanceImport({ path: { import_id: importId }, timeout: STEP_TIMEOUT_MS })).data,
-    retry: (_, failure) => getRetryAfterMs(failure) !== undefined,
+    retry: (failureCount, failure) =>
+      failureCount < MAX_STEP_RETRY_COUNT && getRetryAfterMs(failure) !== undefined,
     retryDelay: (_, failure) => getRetryAfterMs(failure) ?? 0,
     onSuccess({ summary, podcast }) {
       queryClient.setQueryData(
@@ -117,8 +90,7 @@ export function useImportRunner(importId: string) {
             podcasts: detail.podcasts.map((item) => (item.id === podcast?.id ? podcast : item)),
           },
       );
-      if (summary.status === 'completed')
-        void queryClient.invalidateQueries({ predicate: isRefetchable });
+      if (summary.status === 'completed') invalidateOtherQueries(queryClient, importId);
     },
   });
 
@@ -126,6 +98,9 @@ export function useImportRunner(importId: string) {
   useEffect(() => {
     if (needsNextStep) mutate();
   }, [data, mutate, needsNextStep]);
+
+  // An import that is left unfinished has also added logs.
+  useEffect(() => () => invalidateOtherQueries(queryClient, importId), [importId, queryClient]);
 
   return { error, resumeImport: () => mutate() };
 }
@@ -138,9 +113,7 @@ export function useImportRemoval({ id, status }: ImportDetail) {
     mutationFn: () => undoImport({ path: { import_id: id }, timeout: STEP_TIMEOUT_MS }),
     onSuccess({ data: { removed_count, kept_count } }) {
       goBack();
-      void queryClient.invalidateQueries({
-        predicate: (query) => isRefetchable(query) && !query.queryKey.includes(id),
-      });
+      invalidateOtherQueries(queryClient, id);
       if (status === 'preview') return;
       showToast(
         'success',

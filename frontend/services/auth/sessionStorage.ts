@@ -1,6 +1,9 @@
 import type * as ExpoSecureStore from 'expo-secure-store';
+import * as z from 'zod/mini';
 
-export type Session = { token: string; userId: string; hasProfile: boolean };
+const sessionSchema = z.object({ token: z.string(), userId: z.string(), hasProfile: z.boolean() });
+
+export type Session = z.infer<typeof sessionSchema>;
 
 export type SecureStore = Pick<
   typeof ExpoSecureStore,
@@ -9,9 +12,10 @@ export type SecureStore = Pick<
 
 export const SESSION_KEY = 'afterlisten.session';
 
+/** Rejects if the value is not a session. On iOS it may come from an earlier installation. */
 export async function readStoredSession(secureStore: SecureStore): Promise<Session | null> {
   const json = await secureStore.getItemAsync(SESSION_KEY);
-  return json === null ? null : (JSON.parse(json) as Session);
+  return json === null ? null : sessionSchema.parse(JSON.parse(json));
 }
 
 export function writeStoredSession(

@@ -1,4 +1,3 @@
-import * as ExpoSecureStore from 'expo-secure-store';
 import { type ComponentType, createContext, use } from 'react';
 import { Appearance, Share } from 'react-native';
 
@@ -9,7 +8,8 @@ import type { ColorScheme } from '@/theme/theme';
 
 import { DatePicker, type DatePickerProps } from './DatePicker';
 import { confirmAction } from './dialogs';
-import { pickFileForUpload, shareFile } from './files';
+import { pickFile, shareFile } from './files';
+import { secureStore } from './secureStore';
 import { openWebSocket } from './webSocket';
 
 /** What the app takes from its surroundings. An entry point may provide other implementations. */
@@ -20,7 +20,7 @@ export type Dependencies = {
   requestGoogleIdToken: typeof requestGoogleIdToken;
   confirmAction: typeof confirmAction;
   openWebSocket: typeof openWebSocket;
-  pickFileForUpload: typeof pickFileForUpload;
+  pickFile: typeof pickFile;
   shareFile: typeof shareFile;
   shareText: (message: string) => Promise<unknown>;
   /** Sets the scheme of native views, such as alerts. Null follows the system. */
@@ -29,12 +29,12 @@ export type Dependencies = {
 
 export const nativeDependencies: Dependencies = {
   apiUrl: environment.apiUrl,
-  secureStore: ExpoSecureStore,
+  secureStore,
   DatePicker,
   requestGoogleIdToken,
   confirmAction,
   openWebSocket,
-  pickFileForUpload,
+  pickFile,
   shareFile,
   shareText: (message) => Share.share({ message }),
   setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme ?? 'unspecified'),

@@ -11,23 +11,34 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   await shareAsync(file.uri, { mimeType });
 }
 
+type FormFile = Blob | { uri: string; name: string; type: string };
+
 declare global {
   // React Native's FormData uploads a file from its URI, which the DOM types do not declare.
   interface FormData {
-    append(name: string, file: { uri: string; name: string; type: string }): void;
+    append(name: string, file: FormFile): void;
   }
 }
 
-/** Opens the document picker. Resolves to a form with the file in `fieldName`, or null on cancel. */
-export async function pickFileForUpload(fieldName: string): Promise<FormData | null> {
+export type PickedFile = {
+  byteCount: number;
+  formValue: FormFile;
+  /** Deletes the picker's copy in the cache directory. The user's file stays. */
+  deleteCopy: () => void;
+};
+
+/** Opens the document picker. Resolves to null when the user cancels. */
+export async function pickFile(): Promise<PickedFile | null> {
   // No MIME type filter, because phones register no type for .opml and would disable those files.
-  const asset = (await getDocumentAsync()).assets?.[0];
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
   if (!asset) return null;
-  const form = new FormData();
-  form.append(fieldName, {
-    uri: asset.uri,
-    name: asset.name,
-    type: asset.mimeType ?? 'application/octet-stream',
-  });
-  return form;
+  const copy = new File(asset.uri);
+  return {
+    byteCount: asset.size ?? copy.size,
+    // Android refuses a part without a type. The server detects the format from the content.
+    formValue: { uri: asset.uri, name: asset.name, type: 'application/octet-stream' },
+    deleteCopy() {
+      if (copy.exists) copy.delete();
+    },
+  };
 }
