@@ -40,9 +40,13 @@ function DialogDatePicker({ onSelect, onClose, ...dates }: DatePickerProps) {
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     });
   });
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
   return null;
 }
 

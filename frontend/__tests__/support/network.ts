@@ -1,0 +1,61 @@
+// Installs React Native's own XMLHttpRequest, FormData and WebSocket above a fake native module.
+// axios looks for XMLHttpRequest when it loads, so import this file before it.
+import { DeviceEventEmitter } from 'react-native';
+
+type Request = { route: string; headers: Record<string, string>; body: unknown };
+type Response = { status?: number; body: object } | 'never';
+
+const { Networking } = jest.requireActual('react-native');
+
+Object.assign(globalThis, {
+  XMLHttpRequest: jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default,
+  FormData: jest.requireActual('react-native/Libraries/Network/FormData').default,
+  WebSocket: jest.requireActual('react-native/Libraries/WebSocket/WebSocket').default,
+});
+
+const responsesByRoute = new Map<string, Response>();
+let requests: Request[] = [];
+let lastRequestId = 0;
+
+/** `route` is a method and a path, such as "GET /feed". Other routes get a network error. */
+export function setResponse(route: string, response: Response): void {
+  responsesByRoute.set(route, response);
+}
+
+export function getRequests(route: string): Request[] {
+  return requests.filter((request) => request.route === route);
+}
+
+function emitResponse(requestId: number, response: Response | undefined): void {
+  if (response === 'never') return;
+  if (response) {
+    const { status = 200, body } = response;
+    const data = Buffer.isBuffer(body) ? body.toString('base64') : JSON.stringify(body);
+    DeviceEventEmitter.emit('didReceiveNetworkResponse', [requestId, status, {}]);
+    DeviceEventEmitter.emit('didReceiveNetworkData', [requestId, data]);
+  }
+  DeviceEventEmitter.emit('didCompleteNetworkResponse', [requestId, response ? '' : 'No route']);
+}
+
+Networking.sendRequest = (
+  method: string,
+  _trackingName: string,
+  url: string,
+  headers: Request['headers'],
+  body: unknown,
+  _responseType: string,
+  _isIncremental: boolean,
+  _timeoutMs: number,
+  onCreated: (requestId: number) => void,
+) => {
+  const route = `${method} ${new URL(url).pathname}`;
+  const requestId = ++lastRequestId;
+  requests.push({ route, headers, body: typeof body === 'string' ? JSON.parse(body) : body });
+  onCreated(requestId);
+  setTimeout(() => emitResponse(requestId, responsesByRoute.get(route)));
+};
+
+beforeEach(() => {
+  responsesByRoute.clear();
+  requests = [];
+});
