@@ -4,6 +4,7 @@ import './network';
 
 import { act } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import initSqlJs from 'sql.js';
 
 import { type Session, SESSION_KEY } from '@/services/auth/sessionStorage';
 import { setSession } from '@/stores/sessionStore';
@@ -56,6 +57,8 @@ export function launchApp(initialUrl = '/'): void {
   renderRouter('./app', { initialUrl });
 }
 
+// Compiling SQLite takes real time, which a wait under fake timers does not allow for.
+beforeAll(() => initSqlJs());
 beforeEach(() => {
   secureItems.clear();
   setSession(null);
