@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -17,7 +17,8 @@ export function SyncBanner() {
   const styles = useStyles(themedStyles);
   const isOffline = useIsOffline();
   const unsentEntries = useOutboxEntries().filter((entry) => entry.status !== 'sending');
-  if (!isOffline && unsentEntries.length === 0) return null;
+  const hasLink = useRoute().name !== 'unsent' && unsentEntries.length > 0;
+  if (!isOffline && !hasLink) return null;
 
   const refusedCount = unsentEntries.filter((entry) => isRefusal(entry.status)).length;
   const color = refusedCount > 0 ? 'error' : 'warning';
@@ -35,7 +36,7 @@ export function SyncBanner() {
           </Text>
         </Row>
       )}
-      {unsentEntries.length > 0 && (
+      {hasLink && (
         <Touchable
           label={summary}
           onPress={() => router.navigate('/unsent')}
