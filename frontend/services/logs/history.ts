@@ -34,22 +34,23 @@ export function applyChangeToHistory(
   { episode, log }: LogChange,
   filter: HistoryFilter,
 ): Page<HistoryEntry>[] {
-  const updatedPages = pages.map((page) => ({
-    ...page,
-    items: page.items.filter((item) => item.episode.id !== episode.id),
-  }));
+  const isOtherEpisode = (item: HistoryEntry) => item.episode.id !== episode.id;
+  // An unaffected page keeps its identity, so the query cache does not compare its rows.
+  const updatedPages = pages.map((page) =>
+    page.items.every(isOtherEpisode) ? page : { ...page, items: page.items.filter(isOtherEpisode) },
+  );
   const entry = log && { ...log, episode };
   if (!entry || !matchesFilter(entry, filter)) return updatedPages;
 
-  const pageIndex = pages.findIndex(
-    (page) =>
-      page.next_cursor === null ||
-      page.items.some((item) => !isSortedBefore(item, entry, filter.sort)),
-  );
-  const items = updatedPages[pageIndex]?.items;
-  if (items) {
-    const precedingCount = items.filter((item) => isSortedBefore(item, entry, filter.sort)).length;
-    items.splice(precedingCount, 0, entry);
-  }
-  return updatedPages;
+  const precedesEntry = (item: HistoryEntry) => isSortedBefore(item, entry, filter.sort);
+  const pageIndex = pages.findIndex(({ items, next_cursor }) => {
+    const lastItem = items[items.length - 1];
+    return next_cursor === null || (lastItem !== undefined && !precedesEntry(lastItem));
+  });
+  return updatedPages.map((page, index) => {
+    if (index !== pageIndex) return page;
+    const items = [...page.items];
+    items.splice(items.filter(precedesEntry).length, 0, entry);
+    return { ...page, items };
+  });
 }
