@@ -3,7 +3,7 @@
 import path from 'node:path';
 
 import { COLOR_SCHEMES, setColorScheme } from './rendering';
-import { test } from './sceneContext';
+import { test as base } from './sceneContext';
 import { SCENES } from './scenes';
 import { REAL_CATALOG_SCENES } from './scenes/realCatalog';
 
@@ -14,6 +14,14 @@ const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, 
 
 // With a key, the dev server uses Podcast Index and seeds none of the logs that SCENES show.
 const scenes = process.env.PODCAST_INDEX_API_KEY ? REAL_CATALOG_SCENES : SCENES;
+
+// No scene sets a catalog fault, and the server refuses to reset one when its catalog is real.
+const test = base.extend({
+  server: [
+    ({ server }, provide) => provide({ ...server, setCatalogFault: async () => {} }),
+    { scope: 'worker' },
+  ],
+});
 
 for (const [name, openScene] of Object.entries(scenes)) {
   test(name, async ({ page, sceneContext }) => {

@@ -1,31 +1,33 @@
 // Logs that have not reached the server. None ever does, so the seeded account is unchanged.
 import { expect, type Page } from '@playwright/test';
 
+import { takeUnratedEpisode } from '../../support/catalog';
 import { getButton, getHeading, getText, selectTab } from '../../support/locators';
-import { waitUntilLoaded } from '../rendering';
+import { scrollToElement, waitUntilLoaded } from '../rendering';
 import { failRequests } from '../responses';
-import { findReviewedEpisode, openScreen, type SceneContext, type Scenes } from '../sceneContext';
+import { openScreen, type SceneContext, type Scenes } from '../sceneContext';
 
-/** Ends on the Episode screen of the edited log. */
-async function editLog(context: SceneContext): Promise<void> {
+/** Ends on the Episode screen of the new log. */
+async function saveNewLog(context: SceneContext): Promise<void> {
   const { page } = context;
-  await openScreen(context, `/episode/${(await findReviewedEpisode(context)).id}`);
-  await getButton(page, 'Edit log').click();
-  await getButton(page, 'Lower rating').click();
+  await openScreen(context, `/episode/${(await takeUnratedEpisode(context.viewer)).id}`);
+  await getButton(page, 'Log').click();
+  await getButton(page, 'Raise rating').click();
+  await page.getByRole('textbox', { name: 'Review' }).fill('Heard it in a tunnel. Worth it.');
   await getButton(page, 'Save').click();
 }
 
 async function createPendingLog(context: SceneContext): Promise<void> {
   const { page, server } = context;
   await page.route(`${server.url}/logs/*`, (route) => route.abort());
-  await editLog(context);
-  await expect(getText(page, 'Pending')).toBeVisible();
+  await saveNewLog(context);
+  await scrollToElement(getText(page, 'Pending'));
 }
 
 async function createRefusedLog(context: SceneContext): Promise<void> {
   await failRequests(context, '/logs/*', { status: 404, code: 'not_found' });
-  await editLog(context);
-  await expect(getText(context.page, 'Not saved')).toBeVisible();
+  await saveNewLog(context);
+  await scrollToElement(getText(context.page, 'Not saved'));
 }
 
 async function openUnsentLogs(page: Page): Promise<void> {
@@ -38,8 +40,8 @@ export const OUTBOX_SCENES: Scenes = {
   'episode-refused': createRefusedLog,
   async 'podcast-pending'(context) {
     await createPendingLog(context);
-    await getButton(context.page, (await findReviewedEpisode(context)).podcast_title).click();
-    await expect(context.page.getByRole('searchbox')).toBeVisible();
+    await getButton(context.page, 'The Daily Detour').click();
+    await context.page.getByRole('radio', { name: 'Oldest' }).click();
     await waitUntilLoaded(context.page);
   },
   async 'my-profile-pending'(context) {

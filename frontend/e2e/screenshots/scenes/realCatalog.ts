@@ -10,17 +10,18 @@ async function openSearchResults(context: SceneContext): Promise<void> {
   await waitForPodcastResults(context.page);
 }
 
-async function openFirstPodcast(context: SceneContext): Promise<void> {
+async function openPodcast(context: SceneContext): Promise<void> {
   const { page } = context;
   await openSearchResults(context);
-  await page.getByRole('article').first().click();
-  await expect(page.getByRole('radio', { name: 'Newest' })).toBeVisible();
+  await getButton(page, 'The Daily, The New York Times').first().click();
+  // The meter appears once the server has the whole episode list.
+  await page.getByRole('progressbar', { name: 'Episodes logged' }).waitFor();
   await waitUntilLoaded(page);
 }
 
 async function openFirstEpisode(context: SceneContext): Promise<void> {
   const { page } = context;
-  await openFirstPodcast(context);
+  await openPodcast(context);
   await page.getByRole('article').first().click();
   await expect(getButton(page, 'Log')).toBeVisible();
   await waitUntilLoaded(page);
@@ -30,7 +31,7 @@ async function openFirstEpisode(context: SceneContext): Promise<void> {
 export const REAL_CATALOG_SCENES: Scenes = {
   'real-trending': (context) => openScreen(context, '/search'),
   'real-search-results': openSearchResults,
-  'real-podcast': openFirstPodcast,
+  'real-podcast': openPodcast,
   'real-episode': openFirstEpisode,
   async 'real-episode-description'(context) {
     await openFirstEpisode(context);
