@@ -20,7 +20,7 @@ async def publish_log_event(connection, author):
 async def receive_pending_events(connection, websocket, user):
     """Return the events committed so far. They arrive in order, so a sentinel marks their end."""
     sentinel = PongEvent()
-    await publish_notification(connection, UserNotification(user_id=user.id, event=sentinel))
+    await publish_notification(connection, UserNotification(user_ids=[user.id], event=sentinel))
     events = []
     while (event := await receive_event(websocket)) != sentinel.model_dump():
         events.append(event)

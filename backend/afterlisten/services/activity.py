@@ -143,5 +143,5 @@ async def mark_read(transaction: UserTransaction, until: datetime) -> None:
 
 async def publish_activity_change(transaction: UserTransaction, recipient_id: UUID) -> None:
     await publish_notification(
-        transaction.connection, UserNotification(user_id=recipient_id, event=ActivityEvent())
+        transaction.connection, UserNotification(user_ids=[recipient_id], event=ActivityEvent())
     )

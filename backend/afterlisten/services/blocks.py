@@ -40,10 +40,8 @@ async def list_blocked_users(transaction: UserTransaction, cursor: str | None) -
 
 
 async def publish_visibility_change(transaction: UserTransaction, user_id: UUID) -> None:
-    for recipient_id in (transaction.user_id, user_id):
-        await publish_notification(
-            transaction.connection, UserNotification(user_id=recipient_id, event=ResyncEvent())
-        )
+    notification = UserNotification(user_ids=[transaction.user_id, user_id], event=ResyncEvent())
+    await publish_notification(transaction.connection, notification)
 
 
 async def block_user(transaction: UserTransaction, user_id: UUID) -> None:

@@ -80,7 +80,7 @@ async def remove_review(connection: AsyncConnection, log_id: UUID) -> None:
         connection, FollowersNotification(followee_id=log.user_id, event=event)
     )
     await publish_notification(
-        connection, UserNotification(user_id=log.user_id, event=ResyncEvent())
+        connection, UserNotification(user_ids=[log.user_id], event=ResyncEvent())
     )
 
 

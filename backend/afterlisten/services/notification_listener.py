@@ -141,8 +141,8 @@ class NotificationListener:
                     connection, SELECT_CONNECTED_FOLLOWER_IDS, followee_id, user_ids
                 )
                 self._registry.enqueue_event(follower_ids, event)
-            case UserNotification(user_id=user_id, event=event):
-                self._registry.enqueue_event([user_id], event)
+            case UserNotification(user_ids=user_ids, event=event):
+                self._registry.enqueue_event(user_ids, event)
             case SignOutNotification(user_id=user_id, session_id=session_id):
                 for subscription in self._registry.list_subscriptions([user_id]):
                     if session_id is None or session_id == subscription.session_id:

@@ -10,6 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from afterlisten.schemas.live import LiveEvent
 
 CHANNEL = "afterlisten_live"
+# PostgreSQL limits a payload to 8,000 bytes.
+MAX_RECIPIENT_COUNT = 150
 
 NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
@@ -23,10 +25,10 @@ class FollowersNotification(BaseModel):
 
 
 class UserNotification(BaseModel):
-    """Send `event` to the sockets of `user_id`."""
+    """Send `event` to the sockets of `user_ids`."""
 
     kind: Literal["user"] = "user"
-    user_id: UUID
+    user_ids: list[UUID] = Field(max_length=MAX_RECIPIENT_COUNT)
     event: LiveEvent
 
 

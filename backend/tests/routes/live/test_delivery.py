@@ -30,11 +30,21 @@ async def test_user_event_reaches_only_that_user(open_socket, owner_connection, 
     viewer_socket = await open_socket(viewer.headers)
     followee_socket = await open_socket(followee.headers)
 
-    notification = UserNotification(user_id=followee.id, event=ActivityEvent())
+    notification = UserNotification(user_ids=[followee.id], event=ActivityEvent())
     await publish_notification(owner_connection, notification)
 
     assert await receive_event(followee_socket) == {"type": "activity.changed"}
     assert await receive_pending_events(owner_connection, viewer_socket, viewer) == []
+
+
+async def test_followers_of_a_deleted_account_are_told_to_resync(
+    open_socket, client, viewer, followee
+):
+    socket = await open_socket(viewer.headers)
+
+    await client.delete("/me", headers=followee.headers)
+
+    assert await receive_event(socket) == {"type": "resync"}
 
 
 async def test_event_is_sent_only_after_commit(
