@@ -34,6 +34,9 @@ class Factory:
     async def create_account(self):
         """Create a signed-in account that has no profile."""
         account = await self.insert_row(Account, google_subject=f"subject-{next(self._sequence)}")
+        return await self.create_session(account)
+
+    async def create_session(self, account):
         session = await self.insert_row(DeviceSession, user_id=account.id)
         claims = SessionClaims(user_id=account.id, session_id=session.id)
         token = encode_session_token(claims, self._settings.session_secret)

@@ -1,5 +1,5 @@
 from datetime import date, datetime, timedelta, timezone
-from typing import Annotated
+from typing import Annotated, Literal, get_args
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StrictBool
@@ -25,6 +25,7 @@ ListenedOn = Annotated[
     AfterValidator(validate_listened_on),
 ]
 Review = Annotated[Annotated[str, Field(max_length=500)] | None, TRIMMED_OR_NULL]
+LogField = Literal["listened_on", "rating", "review", "favorite", "spoiler"]
 
 
 class LogWrite(RequestBody):
@@ -38,6 +39,11 @@ class LogWrite(RequestBody):
     review: Review = None
     favorite: StrictBool = False
     spoiler: StrictBool = False
+    unchanged_fields: list[LogField] = Field(
+        default_factory=list,
+        max_length=len(get_args(LogField)),
+        description="These fields apply only to a new log. An existing log keeps their values.",
+    )
 
 
 class LogRecord(ResponseBody):

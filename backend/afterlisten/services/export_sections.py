@@ -12,7 +12,7 @@ from afterlisten.db.models.base import Base
 from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.db.models.community import ActivityReadMarker, Report
 from afterlisten.db.models.imports import HistoryImport, UploadedPodcast, UploadedRow
-from afterlisten.db.models.logs import ListenLaterItem, Log
+from afterlisten.db.models.logs import ListenLaterItem, Log, LogWriteSequence
 from afterlisten.db.models.social import Block, Follow, Like
 from afterlisten.services.projections import Expression, build_json_object, select_user_summary
 
@@ -80,6 +80,14 @@ SECTIONS = [
         build_row_object(Block, user=select_user_summary(Block.blocked_id)),
         Block.blocker_id == VIEWER_ID,
         [Block.blocked_id],
+    ),
+    Section(
+        "log_write_sequences",
+        build_row_object(LogWriteSequence),
+        LogWriteSequence.session_id.in_(
+            select(DeviceSession.id).where(DeviceSession.user_id == VIEWER_ID)
+        ),
+        [LogWriteSequence.session_id, LogWriteSequence.episode_id],
     ),
     Section("likes", build_row_object(Like), Like.user_id == VIEWER_ID, [Like.log_id]),
     Section(

@@ -39,14 +39,14 @@ DELETE_LOG = delete(Log).where(IS_VIEWER_LOG).returning(LOG_RECORD)
 
 async def save_log(transaction: UserTransaction, episode_id: int, write: LogWrite) -> LogEntry:
     """Create or update the viewer's log of `episode_id`, which must be a cached episode."""
-    values = clear_spoiler_without_review(write.model_dump())
+    values = clear_spoiler_without_review(write.model_dump(exclude={"unchanged_fields"}))
     result = await transaction.execute(INSERT_OR_LOCK_LOG, episode_id=episode_id, **values)
     inserted_record = result.scalar()
     if inserted_record is None:
         await update_log(transaction, episode_id, write)
     else:
         await publish_event(transaction, "log.created", LogRecord.model_validate(inserted_record))
-    await listen_later.remove_episode(transaction, episode_id)
+        await listen_later.remove_episode(transaction, episode_id)
     result = await transaction.execute(SELECT_ENTRY, episode_id=episode_id)
     return LogEntry.model_validate(result.scalar_one())
 
@@ -57,6 +57,8 @@ async def update_log(transaction: UserTransaction, episode_id: int, write: LogWr
     changes = get_changed_values(log, write)
     if not changes:
         return
+    if "listened_on" in changes:
+        await listen_later.remove_episode(transaction, episode_id)
 
     # now() is the start of the transaction, which can precede the write that held the lock.
     timestamp = func.statement_timestamp()
@@ -81,7 +83,10 @@ async def delete_log(transaction: UserTransaction, episode_id: int) -> None:
 
 def get_changed_values(log: LogRecord, write: LogWrite) -> dict[str, Any]:
     stored_values = log.model_dump()
-    values = clear_spoiler_without_review(stored_values | write.model_dump(exclude_unset=True))
+    edited_values = write.model_dump(
+        exclude_unset=True, exclude={"unchanged_fields", *write.unchanged_fields}
+    )
+    values = clear_spoiler_without_review(stored_values | edited_values)
     return {name: value for name, value in values.items() if value != stored_values[name]}
 
 

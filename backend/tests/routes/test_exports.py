@@ -7,7 +7,7 @@ import pytest
 
 from afterlisten.db.models import Base
 from afterlisten.db.models.community import ActivityReadMarker, Report
-from afterlisten.db.models.logs import ListenLaterItem
+from afterlisten.db.models.logs import ListenLaterItem, LogWriteSequence
 from afterlisten.db.models.social import Like
 from afterlisten.services import exports
 from tests.import_client import ImportClient
@@ -24,6 +24,7 @@ JSON_KEYS_BY_TABLE = {
     "imports": ["imports"],
     "likes": ["likes", "received_likes"],
     "listen_later_items": ["listen_later"],
+    "log_write_sequences": ["log_write_sequences"],
     "logs": ["logs"],
     "profiles": ["profile"],
     "reports": ["reports"],
@@ -58,6 +59,12 @@ async def account_data(importer, factory, viewer):
             log = await factory.create_log(author, review="Great", created_at=created_at)
             await factory.create_follow(reader, author, created_at=created_at)
             await factory.insert_row(Like, user_id=reader.id, log_id=log.id)
+            await factory.insert_row(
+                LogWriteSequence,
+                session_id=reader.session_id,
+                episode_id=log.episode_id,
+                sequence=1,
+            )
             await factory.insert_row(ListenLaterItem, user_id=reader.id, episode_id=log.episode_id)
         await factory.create_block(viewer, await factory.create_user())
         await create_report(factory, viewer, friend)

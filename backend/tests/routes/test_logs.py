@@ -44,6 +44,29 @@ async def test_omitted_fields_keep_the_values_from_another_device(client, viewer
     assert {name: entry[name] for name in FIELDS} == FIELDS
 
 
+async def test_unchanged_fields_keep_the_values_from_another_device(client, viewer, episode):
+    await save_log(client, viewer, episode.id, listened_on="2026-06-05", review="New.", rating=6)
+    stale_fields = {"listened_on": "2026-06-01", "review": "Old."}
+
+    entry = await save_log(
+        client, viewer, episode.id, rating=9, unchanged_fields=list(stale_fields), **stale_fields
+    )
+
+    assert (entry["listened_on"], entry["review"], entry["rating"]) == ("2026-06-05", "New.", 9)
+
+
+async def test_unchanged_fields_apply_to_a_new_log(client, viewer, episode):
+    entry = await save_log(client, viewer, episode.id, unchanged_fields=list(FIELDS), **FIELDS)
+
+    assert {name: entry[name] for name in FIELDS} == FIELDS
+
+
+async def test_unknown_name_in_unchanged_fields_is_refused(client, viewer, episode):
+    response = await put_log(client, viewer, episode.id, unchanged_fields=["posted_at"])
+
+    assert response.status_code == 422
+
+
 @pytest.mark.parametrize("field", ["rating", "review"])
 async def test_null_clears_the_field(client, viewer, episode, field):
     await save_log(client, viewer, episode.id, **FIELDS)
@@ -112,6 +135,22 @@ async def test_save_removes_the_episode_from_listen_later(client, factory, viewe
     await save_log(client, viewer, episode.id)
 
     assert await fetch_all_items(client, "/listen-later", viewer) == []
+
+
+@pytest.mark.parametrize(
+    ("edit", "expected_count"),
+    [({}, 1), ({"review": "Corrected."}, 1), ({"listened_on": "2026-06-02"}, 0)],
+    ids=["retry", "review", "listened_on"],
+)
+async def test_edit_removes_the_episode_from_listen_later_only_with_a_new_date(
+    client, factory, viewer, episode, edit, expected_count
+):
+    await save_log(client, viewer, episode.id, **FIELDS)
+    await factory.insert_row(ListenLaterItem, user_id=viewer.id, episode_id=episode.id)
+
+    await save_log(client, viewer, episode.id, **FIELDS | edit)
+
+    assert len(await fetch_all_items(client, "/listen-later", viewer)) == expected_count
 
 
 async def test_save_then_delete_leaves_no_log(client, viewer, episode):

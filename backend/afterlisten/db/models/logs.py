@@ -87,6 +87,20 @@ class Log(Base):
     )
 
 
+class LogWriteSequence(Base):
+    """The `sequence` of a session's newest write to its user's log of an episode."""
+
+    __tablename__ = "log_write_sequences"
+
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("device_sessions.id", ondelete="CASCADE"), primary_key=True
+    )
+    # No foreign key, because a delete can arrive before the save that caches the episode.
+    episode_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    sequence: Mapped[int] = mapped_column(BigInteger)
+    received_at: Mapped[CurrentTimestamp]
+
+
 class EpisodeSearchText(Base):
     """The normalized titles of an episode and its podcast, for history search.
 
