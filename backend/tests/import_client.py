@@ -33,6 +33,9 @@ class ImportClient:
     async def advance_import(self, import_id):
         return await self.send_request("POST", f"/imports/{import_id}/advance")
 
+    async def skip_pending_podcasts(self, import_id):
+        return await self.send_request("POST", f"/imports/{import_id}/skip-pending")
+
     async def finish_import(self, import_id):
         while True:
             summary = (await self.advance_import(import_id)).raise_for_status().json()["summary"]

@@ -1,6 +1,7 @@
 """Builds synthetic files in the shapes that Overcast, Spotify and spreadsheets write."""
 
 import json
+from datetime import UTC, datetime
 from io import BytesIO
 from xml.etree.ElementTree import Element, SubElement, tostring
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -10,6 +11,8 @@ from afterlisten.services.imports.parsers.formats import parse_history
 
 TIME_ZONE = "America/New_York"
 MINUTE_MS = 60_000
+# Earlier than every listen of the builders below.
+PILOT_PUBLISHED_AT = datetime(2019, 1, 1, tzinfo=UTC)
 
 
 def build_outline(title="Pilot", **attributes):

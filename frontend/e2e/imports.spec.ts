@@ -10,6 +10,7 @@ import {
   createFile,
   createOvercastFile,
   createSpotifyFile,
+  getPastDate,
   type HistoryFile,
 } from './support/historyFiles';
 import {
@@ -23,23 +24,26 @@ import {
 
 test.use({ timezoneId: 'America/New_York' });
 
-// The first timestamp is Jan 5 in New York.
+const LISTENED_ON = getPastDate(30);
+// This timestamp is on LISTENED_ON in New York.
+const PLAYED_AT = `${getPastDate(29)}T01:07:00Z`;
+const DAY_LABEL = new Date(LISTENED_ON).toLocaleDateString('en-US', {
+  month: 'short',
+  day: 'numeric',
+  timeZone: 'UTC',
+});
 const LISTENS = [
-  { podcastTitle: 'Deep Water', episodeTitle: 'The whale fall', playedAt: '2024-01-06T01:07:00Z' },
-  {
-    podcastTitle: 'Carrier Wave',
-    episodeTitle: 'Numbers stations',
-    playedAt: '2023-06-15T16:00:00Z',
-  },
+  { podcastTitle: 'Deep Water', episodeTitle: 'Rogue waves', playedAt: PLAYED_AT },
+  { podcastTitle: 'Carrier Wave', episodeTitle: 'Drums that talk', playedAt: PLAYED_AT },
 ];
 const OVERCAST_FILE = createOvercastFile(LISTENS);
 const SPREADSHEET_FILE = createFile(
   'diary.csv',
   `\ufeffMy listening diary
 Episode_Title;Podcast_Title;Rating;Listened_On
-The whale fall;Deep Water;8,5;2024-01-05
+Rogue waves;Deep Water;8,5;${LISTENED_ON}
 
-Numbers stations;Carrier Wave;;2023-06-15`,
+Drums that talk;Carrier Wave;;${LISTENED_ON}`,
 );
 
 async function chooseFile(page: Page, file: HistoryFile) {
@@ -71,7 +75,9 @@ for (const file of [OVERCAST_FILE, createSpotifyFile(LISTENS), SPREADSHEET_FILE]
     await importFile(page, file);
 
     await getButton(page, 'See History').click();
-    await expect(getButton(page, /^The whale fall, Deep Water, Jan 5, 2024/)).toBeVisible();
+    await expect(
+      getButton(page, new RegExp(`^Rogue waves, Deep Water, ${DAY_LABEL}\\b`)),
+    ).toBeVisible();
     await selectTab(page, 'Profile');
     await selectTab(page, 'Stats');
     await expect(getTotal(page, '2 Episodes')).toBeVisible();
@@ -87,8 +93,8 @@ test('leaves an unticked podcast out', async ({ page, user }) => {
   await getButton(page, 'Import 1 episode').click();
 
   await getButton(page, 'See History').click();
-  await expect(getText(page, 'The whale fall')).toBeVisible();
-  await expect(getText(page, 'Numbers stations')).toBeHidden();
+  await expect(getText(page, 'Rogue waves')).toBeVisible();
+  await expect(getText(page, 'Drums that talk')).toBeHidden();
 });
 
 test('resumes after a catalog outage', async ({ page, user, server }) => {
@@ -110,14 +116,73 @@ test('resumes after a catalog outage', async ({ page, user, server }) => {
   await expect(getTotal(page, '2 Imported')).toBeVisible();
 });
 
+test('finishes without a podcast whose catalog request fails', async ({ page, user, server }) => {
+  const listen = { podcastTitle: user.handle, episodeTitle: 'Pilot', playedAt: PLAYED_AT };
+  await launchApp(page, user, '/imports');
+  await chooseFile(page, createOvercastFile([listen]));
+  await server.setCatalogFault('error');
+  await confirmImport(page);
+
+  await getButton(page, 'Finish without the rest').click();
+  await answerDialog(page, 'Finish');
+
+  await expect(getRow(page, 'Pilot')).toContainText('You finished the import without this podcast');
+});
+
+test('shows the progress of a lost response after resuming', async ({ page, user }) => {
+  await launchApp(page, user, '/imports');
+  await chooseFile(page, OVERCAST_FILE);
+  await page.route('**/advance', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await confirmImport(page);
+  await expect(getHeading(page, 'Import paused')).toBeVisible();
+  // The next step stays unanswered, which keeps the progress list on screen.
+  await page.route('**/advance', () => {});
+
+  await getButton(page, 'Resume import').click();
+
+  await expect(getRow(page, 'Deep Water')).toContainText('1 of 1 episode imported');
+  await expect(getRow(page, 'Carrier Wave').getByLabel('Loading')).toBeVisible();
+});
+
+test('names the ignored columns in the preview', async ({ page, user }) => {
+  const csv = `podcast,episode,date,Mood,Stars\nDeep Water,Rogue waves,${LISTENED_ON}`;
+  await launchApp(page, user, '/imports');
+
+  await chooseFile(page, createFile('diary.csv', csv));
+
+  await expect(getText(page, 'Columns that won’t be imported: Mood, Stars.')).toBeVisible();
+});
+
+test('shows which limit of the server a file exceeds', async ({ page, user }) => {
+  const rows = Array.from({ length: 5001 }, (_, index) => `Podcast ${index},Pilot,${LISTENED_ON}`);
+  await launchApp(page, user, '/imports');
+
+  await chooseFile(page, createFile('diary.csv', ['podcast,episode,date', ...rows].join('\n')));
+
+  await expect(getText(page, /^This file has more than 5,000 podcasts/)).toBeVisible();
+});
+
+test('shows past imports without scrolling on a small phone', async ({ page, user }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page, user, '/imports');
+  await importFile(page, OVERCAST_FILE);
+
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, /2 imported$/)).toBeInViewport();
+});
+
 test('accounts for every row, with a reason for each unmatched one', async ({ page, user }) => {
   const loggedEpisode = await takeUnratedEpisode(user);
   await logEpisode(user, loggedEpisode);
   const csv = `podcast_title,episode_title,listened_on,podcast_id,episode_id
-Deep Water,The whale fall,2024-01-05
-Deep Water,A lost episode,2024-01-05
-Zzyzx Hour,Pilot,2024-01-05
-,,2024-01-05,${loggedEpisode.podcast_id},${loggedEpisode.id}`;
+Deep Water,Rogue waves,${LISTENED_ON}
+Deep Water,A lost episode,${LISTENED_ON}
+Zzyzx Hour,Pilot,${LISTENED_ON}
+,,${LISTENED_ON},${loggedEpisode.podcast_id},${loggedEpisode.id}`;
   await launchApp(page, user, '/imports');
 
   await importFile(page, createFile('diary.csv', csv));
@@ -133,8 +198,8 @@ Zzyzx Hour,Pilot,2024-01-05
 test('undoes an import except for a log edited since', async ({ page, user }) => {
   const editedEpisode = await takeUnratedEpisode(user);
   const csv = `podcast_title,episode_title,listened_on,podcast_id,episode_id
-Deep Water,The whale fall,2024-01-05
-,,2024-01-05,${editedEpisode.podcast_id},${editedEpisode.id}`;
+Deep Water,Rogue waves,${LISTENED_ON}
+,,${LISTENED_ON},${editedEpisode.podcast_id},${editedEpisode.id}`;
   await launchApp(page, user, '/imports');
   await importFile(page, createFile('diary.csv', csv));
   await logEpisode(user, editedEpisode, { rating: 9 });
@@ -145,7 +210,7 @@ Deep Water,The whale fall,2024-01-05
   await expect(getText(page, 'Removed 1 log · Kept 1 edited log')).toBeVisible();
   await selectTab(page, 'Profile');
   await expect(getText(page, editedEpisode.title)).toBeVisible();
-  await expect(getText(page, 'The whale fall')).toBeHidden();
+  await expect(getText(page, 'Rogue waves')).toBeHidden();
 });
 
 test('says which export to choose instead of a subscription list', async ({ page, user }) => {

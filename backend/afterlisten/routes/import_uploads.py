@@ -15,9 +15,9 @@ from starlette.requests import ClientDisconnect
 
 from afterlisten.errors import InvalidFileError
 from afterlisten.routes.body_limits import limit_body_size
-from afterlisten.schemas.imports import ImportUpload
+from afterlisten.schemas.imports import MAX_UPLOAD_BYTES, ImportUpload
 from afterlisten.services.imports.history import History
-from afterlisten.services.imports.limits import MAX_UPLOAD_BYTES, MEGABYTE
+from afterlisten.services.imports.limits import MEGABYTE
 from afterlisten.services.imports.parsers.formats import parse_history
 
 MULTIPART_OVERHEAD_BYTES = 4096

@@ -92,6 +92,12 @@ async def advance_import(
     return await processing.advance_import(database, catalog, viewer_id, import_id)
 
 
+@router.post("/{import_id}/skip-pending")
+async def skip_pending_podcasts(transaction: TransactionDep, import_id: UUID) -> ImportDetail:
+    """Complete the import without its pending podcasts, whose rows become unmatched."""
+    return await processing.skip_pending_podcasts(transaction, import_id)
+
+
 @router.get("/{import_id}/unmatched")
 async def list_unmatched_rows(
     transaction: TransactionDep, import_id: UUID, cursor: str | None = None

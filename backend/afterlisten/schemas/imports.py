@@ -8,6 +8,8 @@ from pydantic import AfterValidator, Field
 
 from afterlisten.schemas.common import RequestBody, ResponseBody
 
+MAX_UPLOAD_BYTES = 100 * 1024**2
+MAX_LISTEN_COUNT = 100_000
 MAX_PODCAST_COUNT = 5_000
 TIME_ZONE_NAMES = available_timezones()
 
@@ -15,9 +17,11 @@ ImportSource = Literal["overcast", "spotify", "csv"]
 UnmatchedReason = Literal[
     "podcast_not_found",
     "podcast_ambiguous",
+    "podcast_skipped",
     "episode_not_found",
     "episode_list_truncated",
     "episode_ambiguous",
+    "episode_date_mismatch",
     "played_too_briefly",
     "invalid_date",
     "duplicate_row",
@@ -32,7 +36,13 @@ def validate_time_zone(name: str) -> str:
 
 class ImportUpload(RequestBody):
     # The format makes generated clients type this field as a file.
-    file: UploadFile = Field(json_schema_extra={"format": "binary"})
+    file: UploadFile = Field(
+        json_schema_extra={
+            "format": "binary",
+            "maxLength": MAX_UPLOAD_BYTES,
+            "x-max-played-episodes": MAX_LISTEN_COUNT,
+        }
+    )
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
 
 
@@ -61,6 +71,7 @@ class ImportSummary(ImportCounts):
     status: Literal["preview", "running", "completed"]
     created_at: datetime
     skipped_count: int = Field(description="Music, incognito and unplayed rows of the file.")
+    ignored_columns: list[str] = Field(description="Headings of a CSV that are not imported.")
 
 
 class ImportDetail(ImportSummary):

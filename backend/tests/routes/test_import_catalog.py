@@ -6,6 +6,7 @@ import pytest
 
 from afterlisten.services.imports.normalization import hash_url
 from tests.import_files import (
+    PILOT_PUBLISHED_AT,
     build_basic_playback,
     build_csv,
     build_extended_playback,
@@ -75,7 +76,7 @@ async def test_unknown_ids_fall_back_to_titles(importer, pilot_episode):
 
 async def test_podcast_that_left_the_catalog_is_matched_from_the_cache(importer, factory):
     podcast = await factory.create_podcast(title="Night Shift", episodes_checked_at=None)
-    episode = await factory.create_episode(podcast, title="Pilot")
+    episode = await factory.create_episode(podcast, title="Pilot", published_at=PILOT_PUBLISHED_AT)
 
     await importer.import_file(FILES["CSV"])
 

@@ -1,6 +1,8 @@
 import pytest
 
-from afterlisten.services.imports.limits import MAX_UPLOAD_BYTES, MEGABYTE
+from afterlisten.export_openapi import build_openapi_document
+from afterlisten.schemas.imports import MAX_UPLOAD_BYTES
+from afterlisten.services.imports.limits import MEGABYTE
 from tests.import_files import build_basic_playback, build_csv, build_json
 
 VALID_ROW = "Night Shift,Pilot,2024-01-05"
@@ -82,3 +84,17 @@ async def test_unstorable_characters_are_removed_from_titles(importer):
     preview = await importer.create_preview(build_json(playback))
 
     assert preview["podcasts"][0]["title"] == "Night Shift"
+
+
+async def test_preview_names_the_ignored_columns(importer):
+    content = build_csv(f"1,{VALID_ROW}", header=",podcast,episode,date, Mood ,Review,Notes,,")
+
+    preview = await importer.create_preview(content)
+
+    assert preview["ignored_columns"] == ["Column 1", "Mood", "Notes"]
+
+
+def test_openapi_document_declares_the_upload_limits():
+    schema = build_openapi_document()["components"]["schemas"]["ImportUpload"]["properties"]["file"]
+
+    assert (schema["maxLength"], schema["x-max-played-episodes"]) == (100 * MEGABYTE, 100_000)

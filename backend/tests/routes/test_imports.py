@@ -6,7 +6,7 @@ import pytest
 from afterlisten.db.models.logs import ListenLaterItem
 from afterlisten.services.imports.previews import MAX_PREVIEW_COUNT
 from tests.import_client import ImportClient
-from tests.import_files import build_csv
+from tests.import_files import PILOT_PUBLISHED_AT, build_csv
 
 PILOT_CSV = build_csv("Night Shift,Pilot,2024-01-05,8.5,Great")
 TWO_PODCAST_CSV = build_csv(
@@ -19,7 +19,9 @@ pytestmark = pytest.mark.usefixtures("pilot_episode")
 @pytest.fixture
 async def cached_pilot(factory, pilot_episode):
     podcast = await factory.create_podcast(id=pilot_episode["feedId"], title="Night Shift")
-    return await factory.create_episode(podcast, id=pilot_episode["id"], title="Pilot")
+    return await factory.create_episode(
+        podcast, id=pilot_episode["id"], title="Pilot", published_at=PILOT_PUBLISHED_AT
+    )
 
 
 def get_counts(summary):
@@ -126,6 +128,44 @@ async def test_failed_podcast_is_retried_after_the_others(importer, podcast_inde
     assert response.json()["podcast"]["title"] == "Day Trip"
 
 
+async def test_failed_podcast_is_listed_last(importer, podcast_index):
+    import_id = await importer.start_import(TWO_PODCAST_CSV)
+    podcast_index.fault = "error"
+    await importer.advance_import(import_id)
+
+    detail = (await importer.send_request("GET", f"/imports/{import_id}")).json()
+
+    assert [podcast["title"] for podcast in detail["podcasts"]] == ["Day Trip", "Night Shift"]
+
+
+async def test_skipping_pending_podcasts_completes_the_import(importer):
+    import_id = await importer.start_import(TWO_PODCAST_CSV)
+    await importer.advance_import(import_id)
+
+    detail = (await importer.skip_pending_podcasts(import_id)).json()
+
+    assert (detail["status"], get_counts(detail)) == ("completed", (1, 0, 2))
+
+
+async def test_rows_of_a_skipped_podcast_have_their_own_reason(importer):
+    import_id = await importer.start_import(TWO_PODCAST_CSV)
+    await importer.advance_import(import_id)
+
+    await importer.skip_pending_podcasts(import_id)
+
+    rows = await importer.list_unmatched_rows(import_id)
+    assert {row["episode_title"]: row["reason"] for row in rows} == {
+        "Lost": "episode_not_found",
+        "Lisbon": "podcast_skipped",
+    }
+
+
+async def test_podcasts_of_a_preview_cannot_be_skipped(importer):
+    preview = await importer.create_preview(PILOT_CSV)
+
+    assert (await importer.skip_pending_podcasts(preview["id"])).status_code == 409
+
+
 async def test_unmatched_rows_are_listed_with_their_reason(importer):
     summary = await importer.import_file(TWO_PODCAST_CSV)
 
@@ -179,6 +219,7 @@ async def test_imported_episode_is_removed_from_listen_later(
         ("GET", "/unmatched"),
         ("POST", "/confirm"),
         ("POST", "/advance"),
+        ("POST", "/skip-pending"),
         ("DELETE", ""),
     ],
 )

@@ -20,6 +20,7 @@ const IMPORT_PREVIEW: ImportDetail = {
   podcasts: [],
   row_count: 0,
   skipped_count: 0,
+  ignored_columns: [],
   imported_count: 0,
   already_logged_count: 0,
   unmatched_count: 0,

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useImportConfirmation } from '@/hooks/queries/imports';
 import type { ImportDetail } from '@/services/api/generated';
-import { UsersIcon } from '@/theme/icons';
+import { TriangleAlertIcon, UsersIcon } from '@/theme/icons';
 import { formatCount } from '@/utils/format';
 
 import { getPodcastTitle } from './importTexts';
@@ -48,6 +48,13 @@ export function ImportPreview({ detail }: { detail: ImportDetail }) {
               variant="heading"
             >{`Found ${formatCount(detail.row_count, 'episode')} of ${formatCount(podcasts.length, 'podcast')}`}</Text>
             <SkippedRowsNote count={detail.skipped_count} />
+            {detail.ignored_columns.length > 0 && (
+              <Notice
+                icon={TriangleAlertIcon}
+                tone="warning"
+                message={`Columns that won’t be imported: ${detail.ignored_columns.join(', ')}.`}
+              />
+            )}
             <Notice
               icon={UsersIcon}
               tone="accent"

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { useImportRunner } from '@/hooks/queries/imports';
+import { useImportRunner, usePodcastSkipping } from '@/hooks/queries/imports';
 import { getErrorMessage } from '@/services/api/errors';
 import type { ImportDetail, ImportPodcast } from '@/services/api/generated';
 import { CircleCheckIcon, ClockIcon, TriangleAlertIcon } from '@/theme/icons';
@@ -22,6 +22,7 @@ import { getPodcastTitle } from './importTexts';
 export function ImportRun({ detail }: { detail: ImportDetail }) {
   const { podcasts } = detail;
   const { error, resumeImport } = useImportRunner(detail.id);
+  const { skipPodcasts, isSkipping } = usePodcastSkipping(detail);
   const completedCount = podcasts.filter((podcast) => podcast.status === 'completed').length;
   const activeId = error ? undefined : podcasts.find((podcast) => podcast.status === 'pending')?.id;
   return (
@@ -47,7 +48,13 @@ export function ImportRun({ detail }: { detail: ImportDetail }) {
             tone="warning"
             message={getErrorMessage('Your progress is saved', error)}
           />
-          <Button title="Resume import" onPress={resumeImport} />
+          <Button title="Resume import" disabled={isSkipping} onPress={resumeImport} />
+          <Button
+            title="Finish without the rest"
+            variant="secondary"
+            busy={isSkipping}
+            onPress={skipPodcasts}
+          />
         </ScreenFooter>
       )}
     </>

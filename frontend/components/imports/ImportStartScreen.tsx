@@ -15,8 +15,9 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useImports } from '@/hooks/queries/imports';
-import { MAX_UPLOAD_MEGABYTES, useImportUpload } from '@/hooks/queries/importUpload';
+import { useImportUpload } from '@/hooks/queries/importUpload';
 import type { ImportSummary } from '@/services/api/generated';
+import { MAX_IMPORT_EPISODE_COUNT, MAX_UPLOAD_MEGABYTES } from '@/services/api/limits';
 import { useToday } from '@/stores/clockStore';
 import { CircleAlertIcon, UploadIcon } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
@@ -34,7 +35,13 @@ export function ImportStartScreen() {
         result={imports}
         placeholder={<RowsPlaceholder count={1} />}
         empty={null}
-        header={<ImportInstructions />}
+        header={!imports.items?.length && <ImportInstructions />}
+        footer={
+          <>
+            <SectionLabel title="New import" />
+            <ImportInstructions />
+          </>
+        }
         renderItem={({ item, index }) => (
           <>
             {index === 0 && <SectionLabel title="Your imports" />}
@@ -69,7 +76,7 @@ function ImportInstructions() {
         ))}
       </RowGroup>
       <Text variant="caption" color="textTertiary">
-        {`A file can have up to ${MAX_UPLOAD_MEGABYTES} MB and 100,000 played episodes. Only you can see an upload, and it’s deleted after 7 days if you don’t import it.`}
+        {`A file can have up to ${MAX_UPLOAD_MEGABYTES} MB and ${formatNumber(MAX_IMPORT_EPISODE_COUNT)} played episodes. Only you can see an upload, and it’s deleted after 7 days if you don’t import it.`}
       </Text>
     </Column>
   );

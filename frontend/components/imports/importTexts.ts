@@ -27,9 +27,11 @@ export const IMPORT_SOURCES: Record<ImportSummary['source'], Source> = {
 export const UNMATCHED_REASONS: Record<UnmatchedRow['reason'], string> = {
   podcast_not_found: 'The podcast isn’t in the catalog',
   podcast_ambiguous: 'Several podcasts have this title',
+  podcast_skipped: 'You finished the import without this podcast',
   episode_not_found: 'The episode isn’t in the catalog',
   episode_list_truncated: 'Not among the 1,000 newest episodes that the catalog lists',
   episode_ambiguous: 'Several episodes have this title',
+  episode_date_mismatch: 'The episode with this title has a release date that doesn’t fit',
   played_too_briefly: 'Only a short part was played',
   invalid_date: 'The listened date is missing or out of range',
   duplicate_row: 'The file lists this episode twice',

@@ -4,6 +4,11 @@ import { execFileSync } from 'node:child_process';
 export type HistoryFile = { name: string; mimeType: string; buffer: Buffer };
 export type Listen = { podcastTitle: string; episodeTitle: string; playedAt: string };
 
+/** A `YYYY-MM-DD` date in UTC. The fictional catalog dates its episodes relative to today too. */
+export function getPastDate(dayCount: number): string {
+  return new Date(Date.now() - dayCount * 24 * 60 * 60_000).toISOString().slice(0, 10);
+}
+
 export function createFile(name: string, content: string | Buffer): HistoryFile {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
 }

@@ -4,14 +4,12 @@ import { useState } from 'react';
 
 import { getErrorBody, getErrorMessage } from '@/services/api/errors';
 import { createImport, type ImportDetail } from '@/services/api/generated';
+import { MAX_UPLOAD_BYTES, MAX_UPLOAD_MEGABYTES } from '@/services/api/limits';
 import { useDependencies } from '@/services/platform/dependencies';
 import type { PickedFile } from '@/services/platform/files';
 
 import { storeImport } from './imports';
 
-// The server's limit. A phone reads the server's refusal only after it has sent the whole file.
-export const MAX_UPLOAD_MEGABYTES = 100;
-const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 ** 2;
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
 class FileTooLargeError extends Error {}
@@ -20,6 +18,7 @@ async function sendFile(
   file: PickedFile,
   onProgress: (percent: number) => void,
 ): Promise<ImportDetail> {
+  // A phone reads the server's refusal only after it has sent the whole file.
   if (file.byteCount > MAX_UPLOAD_BYTES)
     throw new FileTooLargeError(`byteCount ${file.byteCount} exceeds ${MAX_UPLOAD_BYTES}.`);
 
@@ -41,7 +40,7 @@ function getUploadErrorMessage(error: Error): string {
     return `This file is larger than ${MAX_UPLOAD_MEGABYTES} MB. If it’s a ZIP, unzip it and choose one file at a time.`;
   // The server words its refusal of a file for the user.
   const body = getErrorBody(error);
-  return body?.code === 'invalid_file'
+  return body?.code === 'invalid_file' || body?.code === 'payload_too_large'
     ? body.message
     : getErrorMessage('Couldn’t upload the file', error);
 }

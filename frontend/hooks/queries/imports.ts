@@ -10,6 +10,7 @@ import {
   type ImportDetail,
   listImports,
   listUnmatchedRows,
+  skipPendingPodcasts,
   undoImport,
 } from '@/services/api/generated';
 import { isRefetchable } from '@/services/api/queryClient';
@@ -76,8 +77,13 @@ export function useImportConfirmation(importId: string) {
 export function useImportRunner(importId: string) {
   const queryClient = useQueryClient();
   const { mutate, data, status, error } = useMutation({
-    mutationFn: async () =>
-      (await advanceImport({ path: { import_id: importId }, timeout: STEP_TIMEOUT_MS })).data,
+    async mutationFn({ isResuming }: { isResuming: boolean }) {
+      // A failed step reorders the podcasts, and one whose response was lost completes a podcast.
+      if (isResuming)
+        await queryClient.fetchQuery({ ...createImportQuery(importId), staleTime: 0 });
+      return (await advanceImport({ path: { import_id: importId }, timeout: STEP_TIMEOUT_MS }))
+        .data;
+    },
     retry: (failureCount, failure) =>
       failureCount < MAX_STEP_RETRY_COUNT && getRetryAfterMs(failure) !== undefined,
     retryDelay: (_, failure) => getRetryAfterMs(failure) ?? 0,
@@ -96,13 +102,36 @@ export function useImportRunner(importId: string) {
 
   const needsNextStep = status === 'idle' || data?.summary.status === 'running';
   useEffect(() => {
-    if (needsNextStep) mutate();
+    if (needsNextStep) mutate({ isResuming: data === undefined });
   }, [data, mutate, needsNextStep]);
 
   // An import that is left unfinished has also added logs.
   useEffect(() => () => invalidateOtherQueries(queryClient, importId), [importId, queryClient]);
 
-  return { error, resumeImport: () => mutate() };
+  return { error, resumeImport: () => mutate({ isResuming: true }) };
+}
+
+/** Completes a paused import without its pending podcasts. */
+export function usePodcastSkipping({ id, podcasts }: ImportDetail) {
+  const queryClient = useQueryClient();
+  const { confirmAction } = useDependencies();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => skipPendingPodcasts({ path: { import_id: id }, timeout: STEP_TIMEOUT_MS }),
+    onSuccess: ({ data }) => storeImport(queryClient, data),
+    onError: (error) => showToast('error', getErrorMessage('Couldn’t finish the import', error)),
+  });
+
+  async function skipPodcasts() {
+    const pendingCount = podcasts.filter((podcast) => podcast.status === 'pending').length;
+    const isConfirmed = await confirmAction({
+      title: `Finish without ${formatCount(pendingCount, 'podcast')}?`,
+      message: 'To add the skipped episodes later, import the same file again.',
+      confirmTitle: 'Finish',
+    });
+    if (isConfirmed) mutate();
+  }
+
+  return { skipPodcasts, isSkipping: isPending };
 }
 
 /** Discards a preview, or undoes an import that has started. */

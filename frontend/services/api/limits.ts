@@ -1,5 +1,6 @@
 // The server declares these limits, and the forms read them from its generated schemas.
 import {
+  ImportUploadSchema,
   LogWriteSchema,
   ProfileCreateSchema,
   ProfileUpdateSchema,
@@ -20,3 +21,6 @@ export const MIN_LISTENED_ON = LogWriteSchema.properties.listened_on.formatMinim
 export const MIN_RATING = rating.minimum;
 export const MAX_RATING = rating.maximum;
 export const RATING_STEP = rating.multipleOf;
+export const MAX_UPLOAD_BYTES = ImportUploadSchema.properties.file.maxLength;
+export const MAX_UPLOAD_MEGABYTES = MAX_UPLOAD_BYTES / 1024 ** 2;
+export const MAX_IMPORT_EPISODE_COUNT = ImportUploadSchema.properties.file['x-max-played-episodes'];

@@ -3,8 +3,8 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from afterlisten.db.models.base import Base, CurrentTimestamp, GeneratedId
@@ -26,6 +26,7 @@ class HistoryImport(Base):
     source: Mapped[str]
     status: Mapped[str] = mapped_column(server_default="preview")
     skipped_count: Mapped[Count]
+    ignored_columns: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     created_at: Mapped[CurrentTimestamp]
     # The time of the last step, from which the retention of an unfinished import is counted.
     updated_at: Mapped[CurrentTimestamp]

@@ -7,9 +7,8 @@ from zoneinfo import ZoneInfo
 from pydantic import TypeAdapter
 
 from afterlisten.errors import PayloadTooLargeError
-from afterlisten.schemas.imports import MAX_PODCAST_COUNT, ImportSource
+from afterlisten.schemas.imports import MAX_LISTEN_COUNT, MAX_PODCAST_COUNT, ImportSource
 from afterlisten.schemas.logs import validate_listened_on
-from afterlisten.services.imports.limits import MAX_LISTEN_COUNT
 
 
 @dataclass(frozen=True, slots=True)
@@ -48,6 +47,7 @@ class History:
     listens_by_podcast: dict[PodcastReference, list[Listen]] = field(default_factory=dict)
     listen_count: int = 0
     skipped_count: int = 0
+    ignored_columns: list[str] = field(default_factory=list)
 
     def add_listen(self, podcast: PodcastReference, listen: Listen) -> None:
         self.listens_by_podcast.setdefault(podcast, []).append(listen)

@@ -3,13 +3,15 @@
 from collections import defaultdict
 from collections.abc import Hashable, Iterable, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from afterlisten.schemas.imports import UnmatchedReason
 from afterlisten.services.imports.history import Listen, PodcastReference
 from afterlisten.services.imports.normalization import hash_url, normalize_title
 
 MIN_PLAYBACK_MS_WITHOUT_DURATION = 10 * 60 * 1000
+# Allows for time zones, early access and a corrected publication date.
+PUBLICATION_TOLERANCE = timedelta(days=3)
 
 # The id of the episode to log, or the reason that there is none.
 Outcome = int | UnmatchedReason
@@ -73,6 +75,18 @@ def list_match_keys(episode: Listen | EpisodeCandidate) -> list[Hashable | None]
     ]
 
 
+def has_date_mismatch(listen: Listen, episode: EpisodeCandidate) -> bool:
+    published_at = episode.published_at
+    if published_at is None:
+        return False
+    if listen.published_at and abs(published_at - listen.published_at) > PUBLICATION_TOLERANCE:
+        return True
+    return (
+        listen.listened_on is not None
+        and published_at.date() - listen.listened_on > PUBLICATION_TOLERANCE
+    )
+
+
 class EpisodeIndex:
     def __init__(self, episodes: Iterable[EpisodeCandidate]) -> None:
         self._episodes_by_key: dict[Hashable, set[EpisodeCandidate]] = defaultdict(set)
@@ -84,12 +98,16 @@ class EpisodeIndex:
     def match_episode(self, listen: Listen) -> EpisodeMatch | UnmatchedReason:
         """When several episodes share a key, weaker keys choose among those alone."""
         tied_episodes: set[EpisodeCandidate] = set()
-        for key_index, key in enumerate(list_match_keys(listen)):
+        keys = list_match_keys(listen)
+        for key_index, key in enumerate(keys):
             episodes = self._episodes_by_key.get((key_index, key), set())
             if tied_episodes:
                 episodes = episodes & tied_episodes
             if len(episodes) == 1:
                 [episode] = episodes
+                is_title_only = key_index == len(keys) - 1 and not tied_episodes
+                if is_title_only and has_date_mismatch(listen, episode):
+                    return "episode_date_mismatch"
                 return EpisodeMatch(episode, key_index)
             tied_episodes = episodes or tied_episodes
         return "episode_ambiguous" if tied_episodes else "episode_not_found"

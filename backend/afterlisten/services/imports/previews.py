@@ -68,7 +68,12 @@ def generate_rows(
 async def create_preview(transaction: UserTransaction, history: History) -> ImportDetail:
     result = await transaction.execute(
         insert(HistoryImport)
-        .values(user_id=VIEWER_ID, source=history.source, skipped_count=history.skipped_count)
+        .values(
+            user_id=VIEWER_ID,
+            source=history.source,
+            skipped_count=history.skipped_count,
+            ignored_columns=history.ignored_columns,
+        )
         .returning(HistoryImport.id)
     )
     import_id = result.scalar_one()

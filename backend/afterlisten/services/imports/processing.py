@@ -8,18 +8,23 @@ from sqlalchemy import bindparam, func, select, update
 from afterlisten.db.database import Database, UserTransaction
 from afterlisten.db.models.imports import HistoryImport, UploadedPodcast, UploadedRow
 from afterlisten.errors import CatalogUnavailableError, ConflictError
-from afterlisten.schemas.imports import ImportProgress
+from afterlisten.schemas.imports import ImportDetail, ImportProgress, ImportSummary
 from afterlisten.services.catalog import Catalog
 from afterlisten.services.imports.catalog_lookup import resolve_listens
 from afterlisten.services.imports.history import LISTEN_ADAPTER, Listen, PodcastReference
-from afterlisten.services.imports.queries import get_podcast, get_summary, lock_import
-from afterlisten.services.imports.results import RowResult, save_results
+from afterlisten.services.imports.queries import (
+    PROCESSING_ORDER,
+    get_import,
+    get_podcast,
+    get_summary,
+    lock_import,
+)
+from afterlisten.services.imports.results import RowResult, save_results, save_skipped_podcasts
 
 SELECT_NEXT_PODCAST = (
     select(UploadedPodcast)
     .where(UploadedPodcast.import_id == bindparam("import_id"), UploadedPodcast.status == "pending")
-    # A podcast whose requests keep failing does not hold up the others.
-    .order_by(UploadedPodcast.failure_count, UploadedPodcast.position)
+    .order_by(*PROCESSING_ORDER)
     .limit(1)
 )
 SELECT_PENDING_ROWS = (
@@ -67,14 +72,19 @@ async def record_failure(transaction: UserTransaction, import_id: UUID, podcast_
     )
 
 
+async def lock_confirmed_import(transaction: UserTransaction, import_id: UUID) -> ImportSummary:
+    await lock_import(transaction, import_id)
+    summary = await get_summary(transaction, import_id)
+    if summary.status == "preview":
+        raise ConflictError(f"Import {import_id} must be confirmed before it is processed.")
+    return summary
+
+
 async def advance_import(
     database: Database, catalog: Catalog, user_id: UUID, import_id: UUID
 ) -> ImportProgress:
     async with database.begin_user_transaction(user_id) as transaction:
-        await lock_import(transaction, import_id)
-        summary = await get_summary(transaction, import_id)
-        if summary.status == "preview":
-            raise ConflictError(f"Import {import_id} must be confirmed before it is advanced.")
+        summary = await lock_confirmed_import(transaction, import_id)
         pending = await load_next_podcast(transaction, import_id)
     if pending is None:
         return ImportProgress(summary=summary, podcast=None)
@@ -96,3 +106,9 @@ async def advance_import(
             summary=await get_summary(transaction, import_id),
             podcast=await get_podcast(transaction, import_id, pending.id),
         )
+
+
+async def skip_pending_podcasts(transaction: UserTransaction, import_id: UUID) -> ImportDetail:
+    await lock_confirmed_import(transaction, import_id)
+    await save_skipped_podcasts(transaction, import_id)
+    return await get_import(transaction, import_id)

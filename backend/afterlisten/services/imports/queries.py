@@ -30,6 +30,8 @@ COUNT_COLUMNS = {name: getattr(UploadedPodcast, name) for name in ImportCounts.m
 IS_VIEWER_IMPORT = (HistoryImport.user_id == VIEWER_ID) & (
     HistoryImport.id == bindparam("import_id")
 )
+# A podcast whose requests keep failing does not hold up the others.
+PROCESSING_ORDER = (UploadedPodcast.failure_count, UploadedPodcast.position)
 
 TOTALS = (
     select(*(func.sum(column).label(name) for name, column in COUNT_COLUMNS.items()))
@@ -43,6 +45,7 @@ SELECT_SUMMARIES = select(
         status=HistoryImport.status,
         created_at=HistoryImport.created_at,
         skipped_count=HistoryImport.skipped_count,
+        ignored_columns=HistoryImport.ignored_columns,
         **dict(TOTALS.c.items()),
     )
 ).join_from(HistoryImport, TOTALS, true())
@@ -69,7 +72,7 @@ SELECT_PODCASTS = (
         )
     )
     .where(UploadedPodcast.import_id == bindparam("import_id"))
-    .order_by(UploadedPodcast.position)
+    .order_by(*PROCESSING_ORDER)
 )
 SELECT_PODCAST = SELECT_PODCASTS.where(UploadedPodcast.id == bindparam("podcast_id"))
 

@@ -1,4 +1,4 @@
-"""Writes the logs and the counts of one matched podcast."""
+"""Writes the logs and the counts of matched or skipped podcasts."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -118,5 +118,20 @@ async def save_results(
             unmatched_count=len(rows) - len(log_ids),
             already_logged_count=len(results) - len(rows),
         )
+    )
+    await transaction.execute(UPDATE_IMPORT_STATUS, import_id=import_id)
+
+
+async def save_skipped_podcasts(transaction: UserTransaction, import_id: UUID) -> None:
+    """Complete every pending podcast with all rows unmatched. The caller holds the lock."""
+    await transaction.execute(
+        update(UploadedRow)
+        .where(UploadedRow.import_id == import_id, UploadedRow.listen.is_not(None))
+        .values(listen=null(), unmatched_reason="podcast_skipped")
+    )
+    await transaction.execute(
+        update(UploadedPodcast)
+        .where(UploadedPodcast.import_id == import_id, UploadedPodcast.status == "pending")
+        .values(status="completed", feed_url_hash=null(), unmatched_count=UploadedPodcast.row_count)
     )
     await transaction.execute(UPDATE_IMPORT_STATUS, import_id=import_id)

@@ -4,9 +4,11 @@ from datetime import date
 import pytest
 
 from afterlisten.errors import InvalidFileError, PayloadTooLargeError
-from afterlisten.schemas.imports import MAX_PODCAST_COUNT
+from afterlisten.schemas.imports import MAX_LISTEN_COUNT, MAX_PODCAST_COUNT
+from afterlisten.services.csv_format import COLUMNS
+from afterlisten.services.exports import encode_csv_rows
 from afterlisten.services.imports.history import Listen
-from afterlisten.services.imports.limits import MAX_LISTEN_COUNT
+from afterlisten.services.imports.parsers import csv_dates
 from tests.import_files import build_csv, parse_content, parse_listens
 
 HEADER = "podcast_title,episode_title,listened_on,rating"
@@ -22,6 +24,11 @@ VARIANTS = {
     "spaces around cells": CLEAN_CSV.replace(",", " , "),
     "empty rows": f"\n{HEADER}\n,,,\n\n{ROW}\n,,,\n",
     "title above the header": f"[2024] My podcasts, so far\n\n{CLEAN_CSV}",
+    "title that names columns": f"My podcasts: episode, rating, review\n{CLEAN_CSV}",
+    "title with an angle bracket": f"<3 my podcasts\n{CLEAN_CSV}",
+    "trailing empty headings": f"{HEADER},,\n{ROW},,",
+    "heading with the scale": CLEAN_CSV.replace("rating", "Rating /10"),
+    "heading with a possessive": CLEAN_CSV.replace("rating", "My rating"),
     "repeated header": f"{CLEAN_CSV}{HEADER}\n",
     "case and order": "RATING,Listened On,Episode Title,Podcast\n8.5,2024-01-25,Café,Night Shift",
     "unknown column": f"{HEADER},mood\n{ROW},calm",
@@ -48,7 +55,7 @@ def test_variant_gives_the_result_of_the_clean_file(text):
 @pytest.mark.parametrize(
     "cell",
     [
-        *["2024/1/25", "20240125", "25/01/2024", "1/25/24", "25.1.2024", "45316"],
+        *["2024/1/25", "20240125", "25/01/2024", "1/25/24", "25.1.2024", "25.01.24", "45316"],
         *["25 Jan 2024", "25-Jan-24", "January 25th, 2024", "Thursday, 25 January 2024"],
         *["2024-01-25 00:30:00", "1/25/2024 11:30 PM", "2024-01-26T01:07Z"],
     ],
@@ -99,7 +106,68 @@ def test_spoiler_without_a_review_is_cleared():
     assert not parse_extra_cell("spoiler", "true").spoiler
 
 
+@pytest.mark.parametrize("heading", ["Reviews", "Notes"])
+def test_review_alias_is_read(heading):
+    assert parse_extra_cell(heading, "Great").review == "Great"
+
+
+def test_review_column_takes_precedence_over_notes():
+    [listen] = parse_listens(build_csv(f"{ROW},Private,Great", header=f"{HEADER},Notes,Review"))
+
+    assert listen.review == "Great"
+
+
+def test_review_can_have_several_lines_with_commas():
+    review = "Great.\nFunny, sad, the best of 2024, really"
+
+    assert parse_extra_cell("review", review).review == review
+
+
+def test_exported_review_can_contain_a_row():
+    cells = ["7", "Night Shift", "70", "Pilot", "guid", "2024-01-25", "8", "false", "false"]
+    review = f"great\r\n{','.join(cells)},12"
+
+    [listen] = parse_listens(encode_csv_rows([COLUMNS, [*cells, review]]))
+
+    assert listen.review == review
+
+
+@pytest.mark.parametrize("later_cell", ["5/02/24", "13/02/2024"])
+def test_later_row_settles_the_position_of_a_two_digit_year(later_cell):
+    listens = parse_listens(build_date_csv("24/01/25", later_cell))
+
+    assert listens[0].listened_on == date(2025, 1, 24)
+
+
+def test_future_year_rules_out_a_field_order(monkeypatch):
+    monkeypatch.setattr(csv_dates, "is_in_log_range", lambda day: day <= date(2026, 1, 1))
+
+    [listen] = parse_listens(build_date_csv("31/12/24"))
+
+    assert listen.listened_on == date(2024, 12, 31)
+
+
 INVALID_FILES = {
+    "ambiguous year with slashes": (
+        build_date_csv("24/01/25", "24/02/13"),
+        "Row 2: “24/01/25” could be January 25, 2024 or January 24, 2025, .* two-digit year",
+    ),
+    "unquoted commas under empty headings": (
+        build_csv(f"{ROW},Great, loved it, really", header=f"{HEADER},review,,"),
+        "Row 2 has more cells than the header",
+    ),
+    "quote closed in a later row": (
+        build_csv(f'{ROW},"great', f"{ROW},fine", f'{ROW},12"'),
+        "Row 2 has a double quote that isn’t closed until a later row",
+    ),
+    "quote before the date closed in the next row": (
+        build_csv('A,B,"great,1/25/24', 'A,C,12",1/26/24', header="podcast,episode,review,date"),
+        "Row 2 has a double quote that isn’t closed until a later row",
+    ),
+    "missing column below a title": (
+        build_csv("podcast,episode", "A,B", header="My podcasts: episode, rating, review"),
+        "row 2 needs a column named listened_on",
+    ),
     "ambiguous date": (
         build_date_csv("2024-01-25", "01/02/2024"),
         "Row 3: “01/02/2024” could be January 2, 2024 or February 1, 2024",

@@ -113,3 +113,24 @@ def test_partial_playback_counts_from_its_threshold(duration_sec, played_ms, exp
     outcomes = match_listens([build_listen(partial_playback_ms=played_ms)], [episode])
 
     assert outcomes == [expected_outcome]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_outcome"),
+    [
+        ({"listened_on": date(2019, 6, 1)}, "episode_date_mismatch"),
+        ({"listened_on": MONDAY.date() - timedelta(days=4)}, "episode_date_mismatch"),
+        ({"listened_on": MONDAY.date() - timedelta(days=3)}, 1),
+        ({"published_at": MONDAY - timedelta(days=4)}, "episode_date_mismatch"),
+        ({"published_at": MONDAY + timedelta(days=4)}, "episode_date_mismatch"),
+        ({"published_at": TUESDAY}, 1),
+    ],
+)
+def test_title_only_match_needs_consistent_dates(fields, expected_outcome):
+    assert match_listens([build_listen(**fields)], SAME_TITLE_EPISODES[:1]) == [expected_outcome]
+
+
+def test_guid_matches_an_episode_republished_after_the_listen():
+    listen = build_listen(listened_on=date(2019, 6, 1), guid="one")
+
+    assert match_listens([listen], SAME_TITLE_EPISODES) == [1]

@@ -61,6 +61,22 @@ def test_later_partial_playback_does_not_move_the_date_of_a_finished_episode():
     assert [listen.listened_on for listen in parse_listens(content)] == [date(2024, 1, 5)]
 
 
+@pytest.mark.parametrize("reason_end", ["endplay", "trackdone"])
+def test_playback_under_a_minute_does_not_move_the_date(reason_end):
+    content = build_json(
+        build_extended_playback(ts="2024-01-06T12:00:00Z", ms_played=60 * MINUTE_MS),
+        build_extended_playback(ts="2024-11-06T12:00:00Z", ms_played=0, reason_end=reason_end),
+    )
+
+    assert [listen.listened_on for listen in parse_listens(content)] == [date(2024, 1, 6)]
+
+
+def test_playback_under_a_minute_gives_the_date_when_there_is_no_other():
+    [listen] = parse_listens(build_json(build_extended_playback(ms_played=900)))
+
+    assert listen.listened_on == date(2024, 1, 5)
+
+
 def test_music_and_incognito_rows_are_counted_as_skipped():
     incognito_playback = build_extended_playback(episode_name="Secret", incognito_mode=True)
     content = build_json(build_extended_playback(), MUSIC_PLAYBACK, incognito_playback)

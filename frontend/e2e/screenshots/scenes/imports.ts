@@ -1,16 +1,17 @@
 import { expect } from '@playwright/test';
 
+import { getPastDate } from '../../support/historyFiles';
 import { getButton, getHeading } from '../../support/locators';
 import { waitUntilLoaded } from '../rendering';
 import { failRequests, stallRequests } from '../responses';
 import { openScreen, replaceUsers, type SceneContext, type Scenes } from '../sceneContext';
 
-const HISTORY_CSV = `podcast_title,episode_title,listened_on
-Carrier Wave,Numbers stations,2025-03-01
-Carrier Wave,The cable under the Atlantic,2025-03-02
-Long Memory,The library that nobody burned,2025-03-03
-Long Memory,An episode that was withdrawn,2025-03-04
-Kitchen Table Radio,Pilot,2025-03-05
+const HISTORY_CSV = `podcast_title,episode_title,listened_on,Mood
+Carrier Wave,Drums that talk,${getPastDate(34)}
+Carrier Wave,A whisper from Voyager,${getPastDate(33)}
+Long Memory,Eleven missing days,${getPastDate(32)}
+Long Memory,An episode that was withdrawn,${getPastDate(31)}
+Kitchen Table Radio,Pilot,${getPastDate(30)}
 `;
 
 async function uploadFile(context: SceneContext, content: string): Promise<void> {

@@ -19,11 +19,29 @@ TIME_OF_DAY = re.compile(r"(t| at | )\d\d?:\d\d(:\d\d(\.\d+)?)?\s*([ap]m)?$")
 WEEKDAY = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]*")
 ORDINAL_SUFFIX = re.compile(r"(?<=\d)(st|nd|rd|th)( of)?")
 DATE_PART = re.compile(r"\d+|[a-z]+")
+DATE_PREFIX = re.compile(
+    r"\d{1,4}[-/.]\d\d?[-/.]\d|\d{5}$|\d{8}$"
+    r"|(\d{1,4}[a-z]{0,2}\W)?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\W+\d",
+    re.IGNORECASE,
+)
 UNAMBIGUOUS_FORMATS = [
     "%Y %m %d",
     *["%d %b %Y", "%b %d %Y", "%Y %b %d", "%d %b %y", "%b %d %y"],
     *["%d %B %Y", "%B %d %Y", "%Y %B %d", "%d %B %y", "%B %d %y"],
 ]
+
+
+def resembles_date(text: str) -> bool:
+    """Approximate list_readings, which is too slow to call for every line of every cell."""
+    return DATE_PREFIX.match(text.strip()) is not None
+
+
+def is_in_log_range(day: date) -> bool:
+    try:
+        validate_listened_on(day)
+    except ValueError:
+        return False
+    return True
 
 
 def parse_with_formats(text: str, formats: list[str]) -> date | None:
@@ -60,13 +78,17 @@ def list_readings(text: str, time_zone: ZoneInfo) -> dict[FieldOrder, date]:
     )
     if unambiguous_date is not None:
         return dict.fromkeys(FIELD_ORDERS, unambiguous_date)
-    readings: dict[FieldOrder, date | None] = {
+    candidates: dict[FieldOrder, date | None] = {
         "day_first": parse_with_formats(parts, ["%d %m %Y", "%d %m %y"]),
         "month_first": parse_with_formats(parts, ["%m %d %Y", "%m %d %y"]),
-        # A two-digit year comes first only in a shortened ISO date.
-        "year_first": parse_with_formats(date_text, ["%y-%m-%d"]),
+        # Spreadsheets write 25.01.24 only with the year last.
+        "year_first": parse_with_formats(date_text.strip(", "), ["%y-%m-%d", "%y/%m/%d"]),
     }
-    return {order: reading for order, reading in readings.items() if reading is not None}
+    readings = {order: day for order, day in candidates.items() if day is not None}
+    if "year_first" not in readings:
+        return readings
+    # A future year rules out a field order: 31/01/24 cannot mean 2031.
+    return {order: day for order, day in readings.items() if is_in_log_range(day)} or readings
 
 
 class DateColumn:
@@ -91,7 +113,7 @@ class DateColumn:
         possible_orders = self._possible_orders & readings.keys()
         if not possible_orders:
             raise CellError(
-                f"{quote_cell(cell)} has its day and month in a different order than "
+                f"{quote_cell(cell)} has its day, month and year in a different order than "
                 f"{self._order_evidence}. Write the dates like 2024-01-31."
             )
         if possible_orders != self._possible_orders:
@@ -103,9 +125,14 @@ class DateColumn:
         readings = {self._readings_by_cell[cell][order] for order in self._possible_orders}
         if len(readings) > 1:
             choices = " or ".join(f"{day:%B} {day.day}, {day.year}" for day in sorted(readings))
+            cause = (
+                "which number is the two-digit year"
+                if "year_first" in self._possible_orders
+                else "the order of day and month"
+            )
             raise CellError(
-                f"{quote_cell(cell)} could be {choices}, and no other row shows the order of day "
-                "and month. Write the dates like 2024-01-31."
+                f"{quote_cell(cell)} could be {choices}, and no other row shows {cause}. "
+                "Write the dates like 2024-01-31."
             )
         try:
             return validate_listened_on(readings.pop())

@@ -18,7 +18,7 @@ from afterlisten.services.imports.parsers.csv_cells import (
     parse_review,
 )
 from afterlisten.services.imports.parsers.csv_dates import DateColumn
-from afterlisten.services.imports.parsers.csv_table import read_rows
+from afterlisten.services.imports.parsers.csv_table import open_table
 
 
 @contextmanager
@@ -55,15 +55,16 @@ def parse_undated_listen(row: dict[str, str], row_number: int) -> Listen:
 
 
 def parse_csv(file: BinaryIO, time_zone: ZoneInfo) -> History:
-    history = History("csv")
     dates = DateColumn(time_zone)
     undated_listens = []
-    for row_number, row in read_rows(file):
-        with report_cell_errors(row_number):
-            listen = parse_undated_listen(row, row_number)
-            history.add_listen(parse_podcast(row), listen)
-            dates.add_cell(row["listened_on"], row_number)
-        undated_listens.append((row_number, listen, row["listened_on"]))
+    with open_table(file) as (header, rows):
+        history = History("csv", ignored_columns=header.list_ignored_headings())
+        for row_number, row in rows:
+            with report_cell_errors(row_number):
+                listen = parse_undated_listen(row, row_number)
+                history.add_listen(parse_podcast(row), listen)
+                dates.add_cell(row["listened_on"], row_number)
+            undated_listens.append((row_number, listen, row["listened_on"]))
     if not undated_listens:
         raise InvalidFileError("This CSV has a header but no rows below it.")
     for row_number, listen, date_cell in undated_listens:

@@ -15,6 +15,8 @@ from afterlisten.services.imports.parsers.spotify_archive import read_history_me
 PREFIX_BYTES = 4096
 # A bracket alone is not enough, because a CSV can start with a title such as "[2024] Podcasts".
 JSON_PREFIX = re.compile(rb"\{|\[\s*[\[\]{]")
+# The same holds for a title such as "<3 my podcasts".
+MARKUP_PREFIX = re.compile(rb"<(\?xml|!|opml|html)", re.IGNORECASE)
 
 
 def parse_history(file: BinaryIO, time_zone: ZoneInfo) -> History:
@@ -27,6 +29,6 @@ def parse_history(file: BinaryIO, time_zone: ZoneInfo) -> History:
         return parse_spotify(read_history_members(file), time_zone)
     if JSON_PREFIX.match(prefix):
         return parse_spotify([("this file", file.read())], time_zone)
-    if prefix.startswith(b"<"):
+    if MARKUP_PREFIX.match(prefix):
         return parse_overcast(file, time_zone)
     return parse_csv(file, time_zone)

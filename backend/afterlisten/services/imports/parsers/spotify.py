@@ -4,7 +4,7 @@ import json
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import date
-from typing import Any
+from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field, ValidationError
@@ -23,6 +23,7 @@ from afterlisten.services.imports.normalization import make_storable
 
 # A real file of 13 MB has about 400,000 values.
 MAX_JSON_VALUE_COUNT = 5_000_000
+MIN_DATING_PLAYBACK_MS = 60_000
 EXPECTED_FILES = (
     "We expected Spotify’s ZIP, or one of its StreamingHistory_podcast or "
     "Streaming_History_Audio files."
@@ -48,30 +49,39 @@ class Playback(BaseModel, hide_input_in_errors=True):
     is_extended: bool = True
 
 
+class PlaybackRank(NamedTuple):
+    """Compared field by field. The highest playback of an episode gives the date of its log."""
+
+    is_long_enough: bool
+    is_finished: bool
+    played_on: date
+
+
 @dataclass(slots=True)
 class EpisodeTotal:
     # Kept apart because the two exports overlap, so a ZIP with both lists a playback twice.
     basic_ms: int = 0
     extended_ms: int = 0
-    last_played_on: date | None = None
-    last_finished_on: date | None = None
+    is_finished: bool = False
+    highest_rank: PlaybackRank | None = None
 
     def add_playback(self, playback: Playback, played_on: date | None) -> None:
         if playback.is_extended:
             self.extended_ms += playback.ms_played
         else:
             self.basic_ms += playback.ms_played
+        is_finished = playback.reason_end == "trackdone"
+        self.is_finished = self.is_finished or is_finished
         if played_on is None:
             return
-        self.last_played_on = max(played_on, self.last_played_on or played_on)
-        if playback.reason_end == "trackdone":
-            self.last_finished_on = max(played_on, self.last_finished_on or played_on)
+        rank = PlaybackRank(playback.ms_played >= MIN_DATING_PLAYBACK_MS, is_finished, played_on)
+        self.highest_rank = max(rank, self.highest_rank or rank)
 
     def build_listen(self, title: str) -> Listen:
-        if self.last_finished_on is not None:
-            return Listen(title, self.last_finished_on)
-        played_ms = max(self.basic_ms, self.extended_ms)
-        return Listen(title, self.last_played_on, partial_playback_ms=played_ms)
+        listened_on = self.highest_rank.played_on if self.highest_rank else None
+        if self.is_finished:
+            return Listen(title, listened_on)
+        return Listen(title, listened_on, partial_playback_ms=max(self.basic_ms, self.extended_ms))
 
 
 def load_rows(file_name: str, content: bytes) -> list[Any]:
