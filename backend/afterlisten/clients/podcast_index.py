@@ -31,6 +31,7 @@ USER_AGENT = "Afterlisten/0.1"
 MAX_EPISODE_COUNT = 1000
 MAX_PODCASTS_PER_REQUEST = 200
 MAX_BACKOFF_SECONDS = 300
+TIMEOUT_SECONDS = 8
 
 
 @dataclass(frozen=True)
@@ -48,7 +49,7 @@ class PodcastIndexClient:
         settings: Settings,
         transport: httpx.AsyncBaseTransport,
         *,
-        timeout_seconds: float = 8,
+        timeout_seconds: float = TIMEOUT_SECONDS,
         backoff_seconds: float = 5,
     ) -> None:
         self._settings = settings

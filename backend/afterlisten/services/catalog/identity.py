@@ -7,7 +7,7 @@ from typing import Any
 from sqlalchemy import ARRAY, BigInteger, Integer, Row, Text, any_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from afterlisten.clients.podcast_index_records import EpisodeRecord
+from afterlisten.clients.podcast_index_records import UNTITLED_EPISODE, EpisodeRecord
 from afterlisten.db.models.catalog import Episode
 
 IdentityKey = tuple[object, ...]
@@ -32,7 +32,8 @@ SELECT_CANDIDATES = (
 
 def list_identity_keys(episode: EpisodeRecord | Row[*tuple[Any, ...]]) -> list[IdentityKey]:
     """Episodes of one podcast share a key if two of GUID, enclosure URL and title are equal."""
-    fields = {"guid": episode.guid, "enclosure_url": episode.enclosure_url, "title": episode.title}
+    title = None if episode.title == UNTITLED_EPISODE else episode.title
+    fields = {"guid": episode.guid, "enclosure_url": episode.enclosure_url, "title": title}
     known_fields = [(name, value) for name, value in fields.items() if value]
     return [(episode.podcast_id, *pair) for pair in combinations(known_fields, 2)]
 

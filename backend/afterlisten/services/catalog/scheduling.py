@@ -3,7 +3,8 @@
 import asyncio
 import logging
 import time
-from collections.abc import Callable, Coroutine, Hashable
+from collections.abc import AsyncIterator, Callable, Coroutine, Hashable
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from functools import partial
 from typing import Any, TypeVar, TypeVarTuple
@@ -29,6 +30,17 @@ class RefreshStatus:
 
 
 FRESH = RefreshStatus()
+
+
+@asynccontextmanager
+async def enforce_deadline(deadline_seconds: float | None) -> AsyncIterator[None]:
+    """Raise CatalogUnavailableError after `deadline_seconds`. Coalesced tasks keep running."""
+    try:
+        async with asyncio.timeout(deadline_seconds):
+            yield
+    except TimeoutError:
+        message = f"Podcast Index did not answer within {deadline_seconds} seconds."
+        raise CatalogUnavailableError(message) from None
 
 
 class TaskCoalescer:

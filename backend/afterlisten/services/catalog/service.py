@@ -5,7 +5,7 @@ from uuid import UUID
 
 from cachetools import TTLCache
 
-from afterlisten.clients.podcast_index import MAX_EPISODE_COUNT, PodcastIndexClient
+from afterlisten.clients.podcast_index import MAX_EPISODE_COUNT, TIMEOUT_SECONDS, PodcastIndexClient
 from afterlisten.clients.podcast_index_records import PodcastRecord
 from afterlisten.db.database import Database
 from afterlisten.db.models.catalog import Episode, Podcast
@@ -17,6 +17,7 @@ from afterlisten.services.catalog.scheduling import (
     RefreshStatus,
     RequestPacer,
     TaskCoalescer,
+    enforce_deadline,
 )
 
 # The provider can return nothing for a search with a limit above 99.
@@ -35,7 +36,8 @@ class Catalog:
     `ensure_*` and `search_*` wait for the provider and raise CatalogUnavailableError if it fails.
     `refresh_*` do so only when nothing is cached; otherwise they wait briefly and return a status.
     With `paced=True`, a call that needs the provider first waits for a slot that all paced calls
-    share, which keeps imports within the provider's rate limit.
+    share, which keeps imports within the provider's rate limit. An unpaced call that needs two
+    requests has `deadline_seconds` for both.
     """
 
     def __init__(
@@ -43,12 +45,14 @@ class Catalog:
         database: Database,
         client: PodcastIndexClient,
         *,
+        deadline_seconds: float = TIMEOUT_SECONDS,
         refresh_wait_seconds: float = 0.25,
         pacing_interval_seconds: float = 1,
         trending_ttl_seconds: float = TRENDING_TTL_SECONDS,
     ) -> None:
         self._database = database
         self._client = client
+        self._deadline_seconds = deadline_seconds
         self._tasks = TaskCoalescer(refresh_wait_seconds)
         self._pacer = RequestPacer(pacing_interval_seconds)
         self._podcast_searches: TTLCache[str, Sequence[PodcastRecord]] = TTLCache(
@@ -80,7 +84,8 @@ class Catalog:
             return episode_id
         if paced:
             await self._pacer.wait_for_slot()
-        canonical_id = await self._tasks.run_task(self._load_episode, episode_id)
+        async with enforce_deadline(None if paced else self._deadline_seconds):
+            canonical_id = await self._tasks.run_task(self._load_episode, episode_id)
         if canonical_id is None:
             raise NotFoundError(f"No episode has episode_id {episode_id}.", field="episode_id")
         return canonical_id
@@ -89,10 +94,11 @@ class Catalog:
         """Cache the podcast and a fresh copy of its episode list, or raise NotFoundError."""
         if await freshness.get_episode_list_state(self._database, podcast_id) is CacheState.FRESH:
             return
-        await self.ensure_podcast(podcast_id, paced=paced)
-        if paced:
-            await self._pacer.wait_for_slot()
-        await self._tasks.run_task(self._load_episode_list, podcast_id)
+        async with enforce_deadline(None if paced else self._deadline_seconds):
+            await self.ensure_podcast(podcast_id, paced=paced)
+            if paced:
+                await self._pacer.wait_for_slot()
+            await self._tasks.run_task(self._load_episode_list, podcast_id)
 
     async def search_podcasts(self, query: str, *, paced: bool = False) -> Sequence[PodcastRecord]:
         """Return the matching podcasts in the provider's order, and cache them."""

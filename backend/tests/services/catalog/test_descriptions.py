@@ -15,8 +15,25 @@ CASES = {
     "non_web_link": ('<a href="javascript:run()">Notes</a>', "Notes"),
     "hidden_content": ("<style>p {}</style><!-- note --><p>One</p><script>run()</script>", "One"),
     "double_escaped": ("&lt;p&gt;One&lt;/p&gt;&lt;p&gt;Two&lt;/p&gt;", "One\n\nTwo"),
+    "double_escaped_with_footer": (
+        "&lt;p&gt;Q&amp;amp;A&lt;/p&gt;<p>Learn more</p>",
+        "Q&A\n\nLearn more",
+    ),
+    "prose_about_html": ("<p>The &lt;div&gt; element</p>", "The <div> element"),
+    "comparison": ("Why p<q matters", "Why p<q matters"),
+    "comparisons_in_markup": ("<p>If p<q and r>s</p>", "If p<q and r>s"),
+    "bracketed_addresses": (
+        "Write to <hello@a.test> or see <https://a.test/notes>.",
+        "Write to <hello@a.test> or see <https://a.test/notes>.",
+    ),
+    "bracketed_address_in_markup": ("<p>Write to <hello@a.test></p>", "Write to <hello@a.test>"),
+    "cdata": ("<![CDATA[Hello world]]>", "Hello world"),
+    "cdata_with_markup": ("<![CDATA[<p>One</p><p>Two</p>]]>", "One\n\nTwo"),
+    "chapters_with_footer": ("0:00 One\n5:00 Two<p>Footer</p>", "0:00 One\n5:00 Two\n\nFooter"),
+    "chapters_with_break_tag": ("0:00 One\n5:00 Two<br />\nEnd", "0:00 One\n5:00 Two\nEnd"),
     "unclosed_tags": ("<p>One<p><b>Two", "One\n\nTwo"),
     "truncated_tag": ('<p>One</p><a href="https://a.te', "One"),
+    "truncated_tag_with_ellipsis": ("<p>One</p><p...", "One"),
     "empty_markup": ("<p>&nbsp;</p>", None),
 }
 

@@ -39,6 +39,35 @@ async def test_ensure_episode_returns_the_first_id_of_a_relisted_episode(
     assert await catalog.ensure_episode(relisted["id"]) == cached.id
 
 
+async def test_untitled_episodes_with_one_enclosure_url_are_distinct(catalog, podcast_index):
+    feed = podcast_index.add_feed()
+    for episode_id in [1, 2]:
+        podcast_index.add_episode(feed, id=episode_id, title="", enclosureUrl="https://a.test/1")
+    await catalog.ensure_episode(1)
+
+    assert await catalog.ensure_episode(2) == 2
+
+
+@pytest.mark.parametrize("method_name", ["ensure_episode", "ensure_episodes"])
+async def test_sequential_requests_share_one_deadline(
+    configure_catalog, podcast_index, method_name
+):
+    podcast_index.add_episode(podcast_index.add_feed(id=1), id=1)
+    podcast_index.fault, podcast_index.delay_seconds = "delay", 0.1
+    catalog = configure_catalog(deadline_seconds=0.15)
+
+    with pytest.raises(CatalogUnavailableError):
+        await getattr(catalog, method_name)(1)
+
+
+async def test_paced_call_can_exceed_the_deadline(configure_catalog, podcast_index):
+    catalog = configure_catalog(deadline_seconds=0.01, pacing_interval_seconds=0.05)
+
+    await catalog.ensure_episodes(podcast_index.add_feed()["id"], paced=True)
+
+    assert podcast_index.list_request_paths() == ["/podcasts/byfeedid", "/episodes/byfeedid"]
+
+
 async def test_ensure_episode_raises_for_an_unknown_id(catalog):
     with pytest.raises(NotFoundError):
         await catalog.ensure_episode(404)
