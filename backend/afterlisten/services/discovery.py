@@ -17,7 +17,11 @@ from afterlisten.schemas.episodes import EpisodeListItem, NewEpisodePage, RatedE
 from afterlisten.schemas.podcasts import PodcastListItem
 from afterlisten.services.catalog import Catalog
 from afterlisten.services.catalog.freshness import ARE_RECENT_EPISODES_FRESH
-from afterlisten.services.catalog.ratings import build_weighted_average, select_rated_episode
+from afterlisten.services.catalog.ratings import (
+    PRIOR_RATING,
+    build_weighted_average,
+    select_rated_episode,
+)
 from afterlisten.services.catalog.scheduling import FRESH
 from afterlisten.services.catalog.search import build_podcast_items
 from afterlisten.services.projections import Expression, select_episode_list_item
@@ -85,14 +89,13 @@ RECENT_RATINGS = (
 # Half points are integers, which PostgreSQL sums several times faster than numeric values.
 RECENT_HALF_POINTS = func.sum(cast(RECENT_RATINGS.c.rating * 2, Integer))
 RECENT_RATING_SUM: Expression = cast(RECENT_HALF_POINTS, Double()) * 0.5
+RECENT_SCORE = build_weighted_average(RECENT_RATING_SUM, func.count())
 SELECT_TOP_RATED = (
     select(select_rated_episode(RECENT_RATINGS.c.episode_id))
     .select_from(RECENT_RATINGS)
     .group_by(RECENT_RATINGS.c.episode_id)
-    .order_by(
-        build_weighted_average(RECENT_RATING_SUM, func.count()).desc(),
-        RECENT_RATINGS.c.episode_id.desc(),
-    )
+    .having(RECENT_SCORE >= PRIOR_RATING)
+    .order_by(RECENT_SCORE.desc(), RECENT_RATINGS.c.episode_id.desc())
     .limit(TOP_RATED_LIMIT)
 )
 

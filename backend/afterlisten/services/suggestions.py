@@ -1,6 +1,6 @@
 """People to follow. Every candidate set is capped, so the cost does not grow with the data."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import get_args
 from uuid import UUID
 
@@ -22,6 +22,7 @@ MAX_SUGGESTIONS = 20
 # The number of newest rows read from each list of follows, logs or reviews.
 RECENT_ROW_LIMIT = 15
 SAMPLE_SIZE = 100
+ACTIVE_PERIOD = timedelta(days=90)
 
 
 def select_candidates(
@@ -65,6 +66,7 @@ SECOND_DEGREE_CANDIDATES = (
     .select_from(FIRST_DEGREE)
     .join(Profile, Profile.id == FIRST_DEGREE.c.followee_id)
     .join(SECOND_DEGREE, true())
+    .where(is_visible_to_viewer(FIRST_DEGREE.c.followee_id))
 )
 
 # Ids are random, so the ids next to the viewer's are a stable random sample. An index of all logs
@@ -84,7 +86,9 @@ LATEST_LOG = (
     .lateral()
 )
 SAMPLE_LOGS = select(LATEST_LOG).select_from(SAMPLE).join(LATEST_LOG, true()).cte("sample_logs")
-ACTIVE_CANDIDATES = select_candidates("active", SAMPLE_LOGS.c.user_id, SAMPLE_LOGS.c.posted_at)
+ACTIVE_CANDIDATES = select_candidates(
+    "active", SAMPLE_LOGS.c.user_id, SAMPLE_LOGS.c.posted_at
+).where(SAMPLE_LOGS.c.posted_at > func.now() - ACTIVE_PERIOD)
 
 VIEWER_EPISODES = (
     select(Episode.id, Episode.podcast_id, Podcast.title.label("podcast_title"))

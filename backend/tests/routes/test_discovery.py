@@ -112,3 +112,12 @@ async def test_top_rated_lists_at_most_10_episodes(fetch_catalog_json, factory, 
         await factory.create_log(viewer, rating=9)
 
     assert len(list_ids(await fetch_catalog_json(TOP_RATED_PATH))) == 10
+
+
+@pytest.mark.parametrize(("rating", "expected_count"), [(1, 0), (6.5, 0), (7, 1)])
+async def test_top_rated_requires_a_score_of_7(
+    fetch_catalog_json, factory, viewer, rating, expected_count
+):
+    await factory.create_log(viewer, rating=rating)
+
+    assert len(list_ids(await fetch_catalog_json(TOP_RATED_PATH))) == expected_count

@@ -1,3 +1,6 @@
+from datetime import UTC, datetime, timedelta
+
+from afterlisten.services.moderation import set_suspension
 from afterlisten.services.suggestions import MAX_SUGGESTIONS
 from tests.pagination import fetch_all_items
 
@@ -23,6 +26,14 @@ async def test_user_without_a_posted_log_is_not_suggested_as_active(client, fact
     assert await fetch_suggestions(client, viewer) == []
 
 
+async def test_active_user_has_posted_within_90_days(client, factory, viewer):
+    for handle, age_days in [("recent", 89), ("inactive", 91)]:
+        posted_at = datetime.now(UTC) - timedelta(days=age_days)
+        await factory.create_log(await factory.create_user(handle=handle), posted_at=posted_at)
+
+    assert await fetch_suggestions(client, viewer) == [("recent", "active", None)]
+
+
 async def test_follower_is_suggested(client, factory, viewer):
     await factory.create_follow(await factory.create_user(handle="follower"), viewer)
 
@@ -35,6 +46,18 @@ async def test_followee_of_a_followee_is_suggested(client, factory, viewer):
     await factory.create_follow(followee, await factory.create_user(handle="candidate"))
 
     assert await fetch_suggestions(client, viewer) == [("candidate", "followed_by", "followee")]
+
+
+async def test_followee_of_a_suspended_user_is_not_suggested(
+    client, owner_connection, factory, viewer
+):
+    followee = await factory.create_user()
+    await factory.create_follow(viewer, followee)
+    await factory.create_follow(followee, await factory.create_user())
+
+    await set_suspension(owner_connection, followee.id, is_suspended=True)
+
+    assert await fetch_suggestions(client, viewer) == []
 
 
 async def test_reviewer_of_a_logged_episode_is_suggested(client, factory, viewer):
