@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Uuid, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from afterlisten.db.database import UserTransaction
@@ -14,6 +14,8 @@ from afterlisten.services.interactions import convert_integrity_error, lock_user
 SELECT_VISIBLE_LOG = select(Log.user_id, Log.review).where(
     Log.id == bindparam("log_id"), is_visible_to_viewer(Log.user_id)
 )
+
+LOCK_LOG = select(func.lock_log_for_share(bindparam("log_id", type_=Uuid())))
 
 INSERT_LIKE = (
     insert(Like)
@@ -48,7 +50,8 @@ async def require_likeable_log(transaction: UserTransaction, log_id: UUID) -> UU
 async def like_review(transaction: UserTransaction, log_id: UUID) -> None:
     author_id = await require_likeable_log(transaction, log_id)
     await lock_user_pair(transaction, author_id)
-    # A block may have committed between the first check and the lock.
+    await transaction.execute(LOCK_LOG, log_id=log_id)
+    # A block or the removal of the review may have committed before the locks were acquired.
     await require_likeable_log(transaction, log_id)
     with convert_integrity_error(build_unknown_log_error(log_id)):
         result = await transaction.execute(INSERT_LIKE, log_id=log_id)

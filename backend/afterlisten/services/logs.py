@@ -12,6 +12,7 @@ from afterlisten.schemas.live import LogEvent
 from afterlisten.schemas.log_entries import LogEntry
 from afterlisten.schemas.logs import LogRecord, LogWrite
 from afterlisten.services import listen_later
+from afterlisten.services.activity import publish_activity_change
 from afterlisten.services.notifications import FollowersNotification, publish_notification
 from afterlisten.services.projections import (
     build_json_object,
@@ -59,6 +60,9 @@ async def update_log(transaction: UserTransaction, episode_id: int, write: LogWr
         return
     if "listened_on" in changes:
         await listen_later.remove_episode(transaction, episode_id)
+    if "review" in changes and changes["review"] is None:
+        # A trigger deletes the review's likes, which are entries of its author's activity.
+        await publish_activity_change(transaction, log.user_id)
 
     # now() is the start of the transaction, which can precede the write that held the lock.
     timestamp = func.statement_timestamp()
@@ -79,6 +83,8 @@ async def delete_log(transaction: UserTransaction, episode_id: int) -> None:
     log = LogRecord.model_validate(deleted_record)
     if log.posted_at is not None:
         await publish_event(transaction, "log.deleted", log)
+    if log.review is not None:
+        await publish_activity_change(transaction, log.user_id)
 
 
 def get_changed_values(log: LogRecord, write: LogWrite) -> dict[str, Any]:

@@ -21,7 +21,7 @@ from afterlisten.db.functions import VIEWER_ID
 from afterlisten.db.models.accounts import Profile
 from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.db.models.logs import ListenLaterItem, Log
-from afterlisten.db.models.social import Follow, Like
+from afterlisten.db.models.social import Follow, Like, like_counts
 
 Expression = SQLColumnExpression[Any]
 
@@ -110,14 +110,18 @@ def select_episode_list_item(
 
 
 def get_authored_log_fields(log: type[Log]) -> dict[str, Expression]:
-    like_count = select(func.count()).where(Like.log_id == log.id).correlate_except(Like)
+    like_count = (
+        select(like_counts.c.like_count)
+        .where(like_counts.c.log_id == log.id)
+        .correlate_except(like_counts)
+    )
     is_liked = (
         exists().where(Like.log_id == log.id, Like.user_id == VIEWER_ID).correlate_except(Like)
     )
     return {
         **get_log_record_fields(log),
         "user": select_user_summary(log.user_id),
-        "like_count": like_count.scalar_subquery(),
+        "like_count": func.coalesce(like_count.scalar_subquery(), 0),
         "is_liked": is_liked,
     }
 

@@ -7,10 +7,11 @@ from sqlalchemy.exc import DBAPIError
 from afterlisten.db.models.logs import ListenLaterItem
 from afterlisten.db.models.social import Like
 
-PUBLIC_TABLES = {"profiles": "id", "logs": "user_id", "follows": "follower_id", "likes": "user_id"}
+PUBLIC_TABLES = {"profiles": "id", "logs": "user_id", "follows": "follower_id"}
 PRIVATE_TABLES = {
     "accounts": "id",
     "device_sessions": "user_id",
+    "likes": "user_id",
     "blocks": "blocker_id",
     "listen_later_items": "user_id",
 }
@@ -106,6 +107,13 @@ async def test_profile_cannot_be_inserted_for_another_account(execute_as, factor
 async def test_log_cannot_be_reassigned_to_another_user(execute_as, author, viewer):
     with pytest.raises(DBAPIError, match="row-level security"):
         await execute_as(author, "UPDATE logs SET user_id = :user_id", user_id=viewer.id)
+
+
+async def test_like_is_readable_by_the_author_of_the_review(execute_as, factory, viewer):
+    log = await factory.create_log(viewer, review="Good.")
+    await factory.insert_row(Like, user_id=(await factory.create_user()).id, log_id=log.id)
+
+    assert (await execute_as(viewer, "SELECT count(*) FROM likes")).scalar() == 1
 
 
 async def test_blocked_user_cannot_read_the_block(execute_as, factory, viewer):

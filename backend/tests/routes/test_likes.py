@@ -3,6 +3,10 @@ from uuid import uuid4
 import pytest
 
 from afterlisten.db.models.social import Like
+from afterlisten.schemas.logs import LogWrite
+from afterlisten.services import likes, logs
+from tests.locks import start_conflicting_request
+from tests.log_api import save_log
 from tests.pagination import fetch_all_items
 
 
@@ -74,3 +78,31 @@ async def test_likes_last_as_long_as_the_log_has_a_review(
     await client.put(f"/logs/{log.episode_id}", json=body, headers=author.headers)
 
     assert await fetch_like_state(client, viewer, author) == expected_state
+
+
+async def test_like_during_the_clearing_of_its_review_is_not_stored(
+    client, database, owner_connection, viewer, author, log
+):
+    write = LogWrite(listened_on=log.listened_on, review=None)
+
+    async with database.begin_user_transaction(author.id) as transaction:
+        await logs.save_log(transaction, log.episode_id, write)
+        request = await start_conflicting_request(
+            owner_connection, client.post(f"/likes/{log.id}", headers=viewer.headers)
+        )
+
+    assert (await request).status_code == 422
+    assert await fetch_like_state(client, viewer, author) == (0, False)
+
+
+async def test_clearing_a_review_deletes_an_uncommitted_like(
+    client, database, owner_connection, viewer, author, log
+):
+    async with database.begin_user_transaction(viewer.id) as transaction:
+        await likes.like_review(transaction, log.id)
+        request = await start_conflicting_request(
+            owner_connection, save_log(client, author, log.episode_id, review=None)
+        )
+    await request
+
+    assert await fetch_like_state(client, viewer, author) == (0, False)

@@ -1,7 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, FetchedValue, ForeignKey, Index
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    FetchedValue,
+    ForeignKey,
+    Index,
+    Uuid,
+    column,
+    table,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from afterlisten.db.models.base import Base, CurrentTimestamp
@@ -51,3 +60,7 @@ class Like(Base):
     created_at: Mapped[CurrentTimestamp]
     # A trigger copies it from the log, so that one index lists the likes that a user received.
     author_id: Mapped[UUID] = mapped_column(server_default=FetchedValue())
+
+
+# A view with one row per liked log. It also counts the likes that row-level security hides.
+like_counts = table("like_counts", column("log_id", Uuid), column("like_count", BigInteger))

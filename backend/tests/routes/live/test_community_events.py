@@ -1,5 +1,6 @@
 import pytest
 
+from afterlisten.db.models.social import Like
 from afterlisten.services import moderation
 from tests.live_events import publish_log_event, receive_pending_events
 from tests.sockets import wait_for_close_code
@@ -25,6 +26,26 @@ async def test_each_activity_change_sends_one_event(
 
     event_types = await receive_event_types(owner_connection, socket, viewer)
     assert event_types == ["activity.changed"] * expected_count
+
+
+@pytest.mark.parametrize(
+    ("method", "body", "expected_types"),
+    [
+        ("DELETE", None, ["activity.changed"]),
+        ("PUT", {"listened_on": "2026-06-01", "review": None}, ["activity.changed"]),
+        ("PUT", {"listened_on": "2026-06-01", "review": "Edited"}, []),
+    ],
+)
+async def test_only_the_removal_of_a_liked_review_notifies_its_author(
+    open_socket, client, owner_connection, factory, viewer, method, body, expected_types
+):
+    log = await factory.create_log(viewer, review="Superb")
+    await factory.insert_row(Like, log_id=log.id, user_id=(await factory.create_user()).id)
+    socket = await open_socket(viewer.headers)
+
+    await client.request(method, f"/logs/{log.episode_id}", json=body, headers=viewer.headers)
+
+    assert await receive_event_types(owner_connection, socket, viewer) == expected_types
 
 
 async def test_block_and_unblock_resync_both_users(
