@@ -1,7 +1,10 @@
+import asyncio
+
 import pytest
 from sqlalchemy import text
 
 from afterlisten.db.database import create_owner_engine
+from afterlisten.errors import DatabaseUnavailableError
 from dev.databases import run_database_command
 from tests.locks import start_conflicting_request
 
@@ -9,6 +12,11 @@ from tests.locks import start_conflicting_request
 TERMINATE_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = :wait_event_type
+""")
+
+# Like a server that has stopped answering, this does not end when the driver cancels it.
+SLEEP_THROUGH_CANCELLATION = text("""
+    DO $$ BEGIN PERFORM pg_sleep(5); EXCEPTION WHEN query_canceled THEN PERFORM pg_sleep(5); END $$
 """)
 
 
@@ -44,3 +52,13 @@ async def test_connection_lost_during_a_statement_is_a_503(
         await owner_connection.execute(TERMINATE_CONNECTIONS, {"wait_event_type": "Lock"})
 
     assert (await request_task).status_code == 503
+
+
+async def test_unanswered_statement_is_reported_as_an_outage(database, monkeypatch):
+    monkeypatch.setattr("afterlisten.db.database.COMMAND_TIMEOUT_SECONDS", 0.3)
+    # Discards the pooled connections, which have the default timeout.
+    await database.close()
+
+    with pytest.raises(DatabaseUnavailableError):
+        async with asyncio.timeout(4), database.begin_anonymous_transaction() as connection:
+            await connection.execute(SLEEP_THROUGH_CANCELLATION)
