@@ -34,7 +34,11 @@ def build_parser() -> ArgumentParser:
     remove_review.add_argument("log_id", type=UUID)
     suspend = commands.add_parser("suspend", help="sign a user out and hide them")
     reinstate = commands.add_parser("reinstate", help="end a suspension")
-    delete = commands.add_parser("delete-account", help="delete an account and all of its data")
+    delete_help = (
+        "delete an account and all of its data; this also lifts a suspension,"
+        " so the same Google account can sign up again"
+    )
+    delete = commands.add_parser("delete-account", help=delete_help, description=delete_help)
     delete.add_argument("--confirm", action="store_true", required=True, help="it is irreversible")
     for command in (suspend, reinstate, delete):
         command.add_argument("handle", type=parse_handle)

@@ -111,3 +111,9 @@ async def test_account_deletion_requires_confirmation(run_tool, client, author):
 async def test_unknown_target_is_named_in_the_error(run_tool, command, target):
     with pytest.raises(SystemExit, match=target):
         await run_tool(command, target)
+
+
+def test_help_says_that_deletion_lifts_a_suspension():
+    help_text = " ".join(moderation.build_parser().format_help().split())
+
+    assert "lifts a suspension" in help_text

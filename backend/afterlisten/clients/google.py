@@ -26,7 +26,7 @@ CLOCK_SKEW_SECONDS = 10
 DEFAULT_MAX_AGE_SECONDS = 60 * 60
 # How long past their max-age cached certificates stay in use during an outage.
 MAX_STALE_SECONDS = 24 * 60 * 60
-# Limits the requests to Google that an outage or made-up key ids can cause.
+# Limits the requests to Google that an outage or unknown key ids can cause.
 MIN_REFRESH_INTERVAL_SECONDS = 10
 
 INVALID_TOKEN_ERRORS = (GoogleAuthError, KeyError, RecursionError, TypeError, ValueError)

@@ -21,5 +21,6 @@
 <p>Every device is signed out, and your handle becomes available to others.</p>
 
 <h2>What can remain</h2>
-<p>Backups and server logs made before the deletion remain until they are replaced. Other members’ phones may show a saved copy of your logs until they next refresh.</p>
+<p>Backups made before the deletion remain until they are replaced. Other members’ phones may show a saved copy of your logs until they next refresh.</p>
+<p>If you were signed in on another phone, it keeps its unsent logs and drafts until you remove the app from it.</p>
 {% endblock %}

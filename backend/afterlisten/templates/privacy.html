@@ -15,8 +15,9 @@
 <ul>
   <li><strong>Sign-in:</strong> your Google account’s ID number, and when each device signed in and was last used. We don’t store your email address, Google name or photo.</li>
   <li><strong>Your lists:</strong> Listen later, the people you block, and how far you have read your activity.</li>
+  <li><strong>Recent changes:</strong> which logs each device last saved or deleted, and when, so that a delayed change can’t undo a newer one. Signing out clears this.</li>
   <li><strong>Reports:</strong> who reported whom, why, and a copy of the reported text, until we close the report. The reported member isn’t told who sent it. We also record when an account is suspended.</li>
-  <li><strong>Server logs:</strong> these can include your IP address and the addresses that the app requested, search words included.</li>
+  <li><strong>Server logs:</strong> when the server starts and stops, and the time and kind of each error. They don’t include your IP address, your searches or anything you write.</li>
 </ul>
 
 <h2>Imports</h2>

@@ -16,3 +16,14 @@ async def test_contact_address_is_escaped(app, client, settings):
 
     assert "&#34;&gt;&lt;b&gt;@afterlisten.test" in response.text
     assert "<b>" not in response.text
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_text"),
+    [
+        ("/privacy", "the time and kind of each error"),
+        ("/account-deletion", "unsent logs and drafts"),
+    ],
+)
+async def test_page_discloses_the_retained_data(client, path, expected_text):
+    assert expected_text in (await client.get(path)).text
