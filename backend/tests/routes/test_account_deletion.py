@@ -6,9 +6,11 @@ from sqlalchemy import func, insert, literal, select
 from afterlisten.db.models import Base
 from afterlisten.db.models.catalog import Episode
 from afterlisten.db.models.community import ActivityReadMarker, Report
+from afterlisten.db.models.imports import HistoryImport, UploadedPodcast, UploadedRow
 from afterlisten.db.models.logs import EpisodeRatingBucket, ListenLaterItem, Log
 from afterlisten.db.models.social import Like
 from afterlisten.services.account_deletion import delete_account
+from tests.import_files import build_csv
 from tests.locks import start_conflicting_request
 
 LOG_COUNT = 10_000
@@ -73,6 +75,18 @@ async def test_no_row_refers_to_a_deleted_user(client, owner_connection, factory
     await client.delete("/me", headers=viewer.headers)
 
     assert await list_tables_that_refer_to(owner_connection, viewer) == []
+
+
+async def test_deletion_removes_completed_and_previewed_imports(
+    client, owner_connection, importer, pilot_episode, viewer
+):
+    await importer.import_file(build_csv("Night Shift,Pilot,2024-01-05"))
+    await importer.create_preview(build_csv("Night Shift,Finale,2024-01-06"))
+
+    (await client.delete("/me", headers=viewer.headers)).raise_for_status()
+
+    for model in [HistoryImport, UploadedPodcast, UploadedRow, Log]:
+        assert (await owner_connection.execute(select(model))).all() == []
 
 
 async def test_deletion_corrects_the_episode_average(client, factory, viewer):

@@ -1,6 +1,8 @@
 """After any sequence of writes, every derived view equals a recomputation from the logs."""
 
+from datetime import date
 from fractions import Fraction
+from itertools import cycle, product
 from math import floor
 
 from hypothesis import HealthCheck, given, settings
@@ -10,7 +12,13 @@ from tests.log_api import count_buckets, delete_log, fetch_stats, fetch_summary,
 from tests.pagination import fetch_all_items
 
 USER_COUNT = 3
-EPISODE_DURATIONS = [3600, 900, None, 1234]
+PODCAST_COUNT = 7
+TOP_PODCAST_COUNT = 5
+EPISODE_DURATIONS = [3600, 900, None, 1234] * 6
+# Operations use only the first episodes, so that they often write to the same log.
+WRITTEN_EPISODE_COUNT = 4
+# Each user starts with a log of every later episode, which gives the feed 44 entries on 3 pages.
+UNLOGGED_EPISODE_COUNT = 2
 MONTHS = [f"2025-{month:02}" for month in range(1, 13)]
 DEFAULT_FIELDS = {"rating": None, "review": None, "favorite": False}
 
@@ -24,7 +32,7 @@ WRITES = st.fixed_dictionaries(
 )
 # (user index, episode index, fields to save or None to delete)
 OPERATIONS = st.tuples(
-    st.integers(0, USER_COUNT - 1), st.integers(0, len(EPISODE_DURATIONS) - 1), WRITES | st.none()
+    st.integers(0, USER_COUNT - 1), st.integers(0, WRITTEN_EPISODE_COUNT - 1), WRITES | st.none()
 )
 
 
@@ -70,7 +78,7 @@ def compute_top_podcasts(logs, podcasts):
         if podcast_logs:
             item = {name: getattr(podcast, name) for name in ["id", "title", "author", "image_url"]}
             items.append(item | compute_totals(podcast_logs))
-    return sorted(items, key=lambda item: (-item["log_count"], item["id"]))
+    return sorted(items, key=lambda item: (-item["log_count"], item["id"]))[:TOP_PODCAST_COUNT]
 
 
 def compute_stats(all_logs, user, podcasts):
@@ -103,9 +111,19 @@ async def fetch_feed(client, user):
     return [(entry["user_id"], entry["episode_id"], get_written_values(entry)) for entry in entries]
 
 
-async def apply_operations(client, users, episodes, operations):
-    """Send `operations` to the API and return the expected logs, in order of creation."""
+async def insert_initial_logs(factory, users, episodes):
     logs = {}
+    for index, (episode, user) in enumerate(product(episodes, users)):
+        listened_on, rating = date(2025, 1 + index % 12, 1), 1 + index % 19 / 2
+        await factory.create_log(user, episode, listened_on=listened_on, rating=rating)
+        fields = DEFAULT_FIELDS | {"listened_on": listened_on.isoformat(), "rating": rating}
+        logs[user.id, episode.id] = {"user": user, "episode": episode, **fields}
+    return logs
+
+
+async def apply_operations(client, users, episodes, initial_logs, operations):
+    """Send `operations` to the API and return the expected logs, in order of creation."""
+    logs = dict(initial_logs)
     for user_index, episode_index, fields in operations:
         user, episode = users[user_index], episodes[episode_index]
         key = (user.id, episode.id)
@@ -121,7 +139,7 @@ async def apply_operations(client, users, episodes, operations):
 
 @settings(
     derandomize=True,
-    max_examples=25,
+    max_examples=15,
     deadline=None,
     # Each example creates its own users and episodes, so examples can share the fixtures.
     suppress_health_check=[HealthCheck.function_scoped_fixture],
@@ -132,15 +150,16 @@ async def test_summaries_stats_and_feed_equal_a_recomputation(client, factory, o
     viewer, *followees = users
     for followee in followees:
         await factory.create_follow(viewer, followee)
-    podcasts = [await factory.create_podcast() for _ in range(2)]
+    podcasts = [await factory.create_podcast() for _ in range(PODCAST_COUNT)]
     episodes = [
         await factory.create_episode(podcast, duration_sec=duration_sec)
-        for podcast, duration_sec in zip(podcasts * 2, EPISODE_DURATIONS, strict=True)
+        for podcast, duration_sec in zip(cycle(podcasts), EPISODE_DURATIONS)
     ]
+    initial_logs = await insert_initial_logs(factory, users, episodes[UNLOGGED_EPISODE_COUNT:])
 
-    logs = await apply_operations(client, users, episodes, operations)
+    logs = await apply_operations(client, users, episodes, initial_logs, operations)
 
-    for episode in episodes:
+    for episode in episodes[:WRITTEN_EPISODE_COUNT]:
         summary = await fetch_summary(client, viewer, episode.id)
         assert summary == compute_summary(logs, episode, followees)
     for user in users:
