@@ -13,6 +13,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { requestTestIdToken } from './AccountChooser';
 import { API_URL } from './apiUrl';
 import { browserFakes } from './browserFakes';
+import { installBrowserStyles } from './browserStyles';
 import { DialogHost } from './DialogHost';
 
 const PHONE_WIDTH = 430;
@@ -46,4 +47,5 @@ const styles = StyleSheet.create({
   phoneWidth: { maxWidth: PHONE_WIDTH },
 });
 
+if (isBrowser) installBrowserStyles();
 registerRootComponent(DevApp);

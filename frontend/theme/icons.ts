@@ -28,7 +28,6 @@ export { default as HeadphonesIcon } from 'lucide-react-native/icons/headphones'
 export { default as HeartIcon } from 'lucide-react-native/icons/heart';
 export { default as HouseIcon } from 'lucide-react-native/icons/house';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
-export { default as MessageSquareTextIcon } from 'lucide-react-native/icons/message-square-text';
 export { default as PodcastIcon } from 'lucide-react-native/icons/mic-signal';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';
 export { default as MoonIcon } from 'lucide-react-native/icons/moon';

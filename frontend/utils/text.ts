@@ -50,10 +50,17 @@ export function splitLinks(text: string): TextSegment[] {
   return text.split(LINK_PATTERN).map((part, index) => ({ text: part, isLink: index % 2 === 1 }));
 }
 
-/** Shortens `text` to at most `maxLength` code points plus an ellipsis, without cutting a word. */
-export function truncateAtWord(text: string, maxLength: number): string {
-  const codePoints = [...text];
-  if (codePoints.length <= maxLength) return text;
-  const prefix = codePoints.slice(0, maxLength).join('');
-  return `${prefix.replace(/[.,;:]?\s+\S{0,20}$/, '')}…`;
+// Chinese, Japanese and Korean characters are twice as wide as Latin ones.
+const WIDE_CHARACTER = /[\u2e80-\ud7a3\uff01-\uff60]/;
+
+/** Shortens `text` to the width of `maxWidth` Latin letters plus an ellipsis, at a word's end. */
+export function truncateAtWord(text: string, maxWidth: number): string {
+  let prefix = '';
+  let width = 0;
+  for (const character of text) {
+    width += WIDE_CHARACTER.test(character) ? 2 : 1;
+    if (width > maxWidth) return `${prefix.replace(/[.,;:]?\s+\S{0,20}$/, '')}…`;
+    prefix += character;
+  }
+  return text;
 }

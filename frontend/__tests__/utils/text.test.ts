@@ -77,6 +77,7 @@ describe('splitLinks', () => {
 describe('truncateAtWord', () => {
   it.each([
     ['keeps a text that fits', 'One two', 'One two'],
+    ['counts a CJK character twice', '歴史の話です', '歴史の…'],
     ['drops a cut word and the punctuation before it', 'One, second', 'One…'],
     ['cuts a text without spaces between code points', '😀'.repeat(8), `${'😀'.repeat(7)}…`],
   ])('%s', (_, text, expected) => {

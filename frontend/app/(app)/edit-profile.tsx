@@ -1,13 +1,13 @@
 import { EditProfileForm } from '@/components/profile/EditProfileForm';
 import { ModalScreen } from '@/components/shell/ModalScreen';
+import { FormPlaceholder } from '@/components/ui/FormPlaceholder';
 import { LoadFailure } from '@/components/ui/LoadFailure';
-import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { useAccount } from '@/hooks/account/useAccount';
 import { isFullProfile, useProfile } from '@/hooks/queries/profiles';
 
 export default function EditProfileRoute() {
   const query = useProfile(useAccount().userId);
-  const fallback = query.error ? <LoadFailure state={query} /> : <RowsPlaceholder count={2} />;
+  const fallback = query.error ? <LoadFailure state={query} /> : <FormPlaceholder />;
   return (
     <ModalScreen title="Edit Profile">
       {isFullProfile(query.data) ? <EditProfileForm profile={query.data} /> : fallback}

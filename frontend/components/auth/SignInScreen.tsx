@@ -57,7 +57,14 @@ export function SignInScreen() {
             title="Privacy Policy"
             url={`${apiUrl}/privacy`}
           />
-          .
+          . You can{' '}
+          <InlineLink
+            variant="caption"
+            color="textSecondary"
+            title="delete your account"
+            url={`${apiUrl}/account-deletion`}
+          />{' '}
+          at any time.
         </Text>
       </Column>
     </ScrollView>

@@ -2,15 +2,18 @@ import { StyleSheet } from 'react-native';
 
 import { RatingDistribution } from '@/components/stats/RatingDistribution';
 import { RatingBadge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/Panel';
 import { Placeholder, PlaceholderBlock } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
 import type { EpisodeSummary } from '@/services/api/generated';
+import { StarIcon } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
 import { formatCount, formatRating, joinDetails } from '@/utils/format';
 
 const CHART_HEIGHT = 52;
+const EMPTY_CHART_HEIGHT = 24;
 const PANEL_HEIGHT = 104;
 
 type Props = { summary: EpisodeSummary; ownRating: number | null };
@@ -21,20 +24,25 @@ export function CommunityRating({ summary, ownRating }: Props) {
     <RowGroup role="region" aria-label="Community rating">
       <Row gap="md" style={styles.community}>
         <Column style={styles.average}>
-          <Text
-            variant="display"
-            color={avg_rating === null ? 'textTertiary' : 'text'}
-            aria-hidden={avg_rating === null}
-            compact
-          >
-            {avg_rating === null ? '–' : formatRating(avg_rating)}
-          </Text>
+          {avg_rating === null ? (
+            <Column style={styles.star}>
+              <Icon icon={StarIcon} color="textTertiary" />
+            </Column>
+          ) : (
+            <Text variant="display" compact>
+              {formatRating(avg_rating)}
+            </Text>
+          )}
           <Text variant="caption" color="textTertiary" compact>
             {rating_count === 0 ? 'No ratings yet' : formatCount(rating_count, 'rating')}
           </Text>
         </Column>
         <Column fill>
-          <RatingDistribution buckets={buckets} height={CHART_HEIGHT} ownRating={ownRating} />
+          <RatingDistribution
+            buckets={buckets}
+            height={rating_count > 0 ? CHART_HEIGHT : EMPTY_CHART_HEIGHT}
+            ownRating={ownRating}
+          />
         </Column>
       </Row>
       {followed_avg_rating !== null && (
@@ -61,6 +69,7 @@ export function CommunityRatingPlaceholder() {
 
 const styles = StyleSheet.create({
   community: { paddingVertical: spacing.lg },
+  star: { marginBottom: spacing.xs },
   average: { minWidth: 76 },
   followed: { paddingVertical: spacing.sm },
 });

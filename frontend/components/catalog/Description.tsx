@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { InlineLink } from '@/components/ui/InlineLink';
 import { Column } from '@/components/ui/Layout';
@@ -10,8 +10,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { splitLinks, truncateAtWord } from '@/utils/text';
 
-// About two lines, with "More" at the end of the second.
-const EXCERPT_LENGTH = 88;
+// Two lines of body text hold about one character per 4.5 points of width, leaving room for "More".
+const EXCERPT_CHARACTERS_PER_POINT = 1 / 4.5;
+const MAX_EXCERPT_WIDTH = 96;
 
 /** A podcast's or episode's description: an excerpt that expands to paragraphs with links. */
 export function Description({
@@ -22,11 +23,15 @@ export function Description({
   isLoading: boolean;
 }) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const { width } = useWindowDimensions();
   if (text === undefined && isLoading) return <DescriptionPlaceholder />;
   if (!text) return null;
 
   const singleLine = text.replace(/\s+/g, ' ');
-  const excerpt = truncateAtWord(singleLine, EXCERPT_LENGTH);
+  const excerpt = truncateAtWord(
+    singleLine,
+    Math.min(width * EXCERPT_CHARACTERS_PER_POINT, MAX_EXCERPT_WIDTH),
+  );
   if (excerpt !== singleLine && !isExpanded) {
     return (
       <Touchable

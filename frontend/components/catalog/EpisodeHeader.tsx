@@ -13,11 +13,13 @@ import { useToday } from '@/stores/clockStore';
 import { ChevronRightIcon } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
 
+const LONG_TITLE_LENGTH = 80;
+
 export function EpisodeHeader({ episode }: { episode: EpisodeListItem }) {
   const { openPodcast } = useAppNavigation();
   const today = useToday();
   return (
-    <Column>
+    <Column gutter style={styles.header}>
       <Column align="center">
         <Artwork subject={episode} size="hero" />
       </Column>
@@ -34,7 +36,11 @@ export function EpisodeHeader({ episode }: { episode: EpisodeListItem }) {
         </Row>
       </Touchable>
       <Column gap="xs">
-        <Text role="heading" variant="heading" centered>
+        <Text
+          role="heading"
+          variant={episode.title.length > LONG_TITLE_LENGTH ? 'rowTitle' : 'heading'}
+          centered
+        >
           {episode.title}
         </Text>
         <Text variant="caption" color="textTertiary" centered>
@@ -61,6 +67,7 @@ export function EpisodeHeaderPlaceholder() {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
   podcastLink: { justifyContent: 'center', paddingTop: spacing.md },
   podcastTitle: { flexShrink: 1 },
 });

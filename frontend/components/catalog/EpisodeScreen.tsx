@@ -1,3 +1,4 @@
+import { LogFooter } from '@/components/logs/LogFooter';
 import { OwnLogCard } from '@/components/logs/OwnLogCard';
 import { ReviewRow } from '@/components/logs/ReviewRow';
 import { Screen } from '@/components/shell/Screen';
@@ -8,7 +9,7 @@ import { LoadFailure, LoadFailureNotice } from '@/components/ui/LoadFailure';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
 import { useViewerLog } from '@/hooks/account/useOutbox';
 import {
   type EpisodeData,
@@ -20,7 +21,7 @@ import { combineLoadStates, type LoadState } from '@/hooks/queries/queryHelpers'
 import { useScrolledPast } from '@/hooks/useScrolledPast';
 import { buildShareMessage } from '@/services/catalog/episodes';
 import { useDependencies } from '@/services/platform/dependencies';
-import { MessageSquareTextIcon, ShareIcon } from '@/theme/icons';
+import { ShareIcon } from '@/theme/icons';
 
 import { ArtworkBackdrop } from './ArtworkBackdrop';
 import { CatalogNotice } from './CatalogNotice';
@@ -86,17 +87,18 @@ function LoadedEpisodeScreen({
         onScroll={onScroll}
         placeholder={<RowsPlaceholder count={2} />}
         empty={
-          <StateMessage
-            icon={MessageSquareTextIcon}
-            title="No reviews from others yet"
-            description="What other listeners write shows here."
-          />
+          <>
+            <SectionLabel title="Reviews" />
+            <Column gutter>
+              <Text color="textTertiary">No reviews from others yet</Text>
+            </Column>
+          </>
         }
         header={
           <>
+            <EpisodeHeader episode={episode} />
             <CatalogNotice state={loadState} isCatalogUnavailable={episode.catalog_unavailable} />
             <Column gap="md" gutter>
-              <EpisodeHeader episode={episode} />
               <Description text={episode.description} isLoading={loadState.isFetching} />
               {summary.data && <CommunityRating summary={summary.data} ownRating={ownRating} />}
               {summary.isPending && <CommunityRatingPlaceholder />}
@@ -118,6 +120,7 @@ function LoadedEpisodeScreen({
           );
         }}
       />
+      <LogFooter episode={episode} />
     </Screen>
   );
 }

@@ -9,15 +9,18 @@ import { formatCount, formatNumber, formatRating } from '@/utils/format';
 
 import { Description } from './Description';
 
+const LONG_TITLE_LENGTH = 24;
+
 type Props = { podcast: PodcastData; summary: PodcastSummary | undefined; isLoading: boolean };
 
 export function PodcastHeader({ podcast, summary, isLoading }: Props) {
+  const hasLongTitle = podcast.title.length > LONG_TITLE_LENGTH;
   return (
     <Column gap="md" gutter>
-      <Row gap="lg">
+      <Row gap="lg" align={hasLongTitle ? 'flex-start' : 'center'}>
         <Artwork subject={podcast} size="card" />
         <Column fill gap="xs">
-          <Text role="heading" variant="heading" numberOfLines={4}>
+          <Text role="heading" variant={hasLongTitle ? 'heading' : 'title'} numberOfLines={4}>
             {podcast.title}
           </Text>
           {Boolean(podcast.author) && (

@@ -6,13 +6,14 @@ import { Screen } from '@/components/shell/Screen';
 import { ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { NothingFound } from '@/components/ui/NothingFound';
 import { PagedList } from '@/components/ui/PagedList';
-import { RowsPlaceholder } from '@/components/ui/Placeholder';
+import { HeaderPlaceholder, RowsPlaceholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Choice } from '@/components/ui/SegmentedControl';
+import { Spinner } from '@/components/ui/Spinner';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { getPodcastUrl } from '@/config/links';
@@ -58,7 +59,7 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
           <LoadFailure state={combineLoadStates(podcastQuery, episodes)} isCatalog />
         ) : (
           <>
-            <RowsPlaceholder count={1} image={ARTWORK_SIZES.card} />
+            <HeaderPlaceholder image={ARTWORK_SIZES.card} />
             <RowsPlaceholder />
           </>
         )}
@@ -66,10 +67,13 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
     );
   }
 
+  // The header gives way to the matches, which the keyboard would otherwise cover.
+  const isSearching = search.text !== '';
+  const isHeaderVisible = !isScrolledPast && !isSearching;
   return (
     <Screen
-      title={isScrolledPast ? podcast.title : undefined}
-      backdrop={<ArtworkBackdrop subject={podcast} isVisible={!isScrolledPast} />}
+      title={isHeaderVisible ? undefined : podcast.title}
+      backdrop={<ArtworkBackdrop subject={podcast} isVisible={isHeaderVisible} />}
       actions={
         <IconButton
           icon={ShareIcon}
@@ -90,11 +94,13 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
         placeholder={<RowsPlaceholder />}
         header={
           <>
-            <PodcastHeader
-              podcast={podcast}
-              summary={summary.data}
-              isLoading={podcastQuery.isFetching}
-            />
+            {!isSearching && (
+              <PodcastHeader
+                podcast={podcast}
+                summary={summary.data}
+                isLoading={podcastQuery.isFetching}
+              />
+            )}
             <Column gutter style={styles.search}>
               <SearchField
                 placeholder="Find an episode"
@@ -108,6 +114,14 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
               value={sort}
               onChange={setSort}
             />
+            {firstPage?.is_refreshing && !episodes.error && (
+              <Row gap="sm" gutter>
+                <Spinner />
+                <Text variant="caption" color="textTertiary">
+                  Checking for more episodes…
+                </Text>
+              </Row>
+            )}
             {firstPage && (
               <CatalogNotice
                 state={combineLoadStates(podcastQuery, episodes)}

@@ -18,7 +18,7 @@ export function ActivityRow({ item }: { item: ActivityItem }) {
   const { actor, episode } = item;
   const styles = useStyles(themedStyles);
   const { openEpisode, openProfile } = useAppNavigation();
-  const event = episode ? `liked your review of ${episode.title}` : 'started following you';
+  const event = episode ? `liked your review of “${episode.title}”` : 'started following you';
   return (
     <ListItem>
       <Row gap="md">
@@ -36,9 +36,12 @@ export function ActivityRow({ item }: { item: ActivityItem }) {
         >
           <Row gap="md">
             <Column fill>
-              <Text color="textSecondary" numberOfLines={3}>
-                <Text variant="bodyStrong">{actor.handle}</Text> {event}
+              <Text variant="bodyStrong" numberOfLines={1}>
+                {actor.handle}
               </Text>
+              <Text color="textSecondary" numberOfLines={2}>
+                {event}
+              </Text>{' '}
               <Row gap="xs">
                 {item.is_unread && <View style={styles.unreadDot} />}
                 <TimeAgo timestamp={item.created_at} />

@@ -4,11 +4,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { FieldRow } from '@/components/ui/FieldRow';
-import { TextButton } from '@/components/ui/TextButton';
 import { MIN_LISTENED_ON } from '@/services/api/limits';
 import { useDependencies } from '@/services/platform/dependencies';
 import { useToday } from '@/stores/clockStore';
-import { CalendarIcon } from '@/theme/icons';
+import { CalendarIcon, RotateCcwIcon } from '@/theme/icons';
 import { iconSizes, spacing } from '@/theme/metrics';
 import { formatDay, formatIsoDate } from '@/utils/dates';
 
@@ -45,7 +44,8 @@ export function ListenedDateField({ value, onChange, hasLog }: Props) {
         />
       )}
       {hasLog && value < today && (
-        <TextButton
+        <Chip
+          icon={RotateCcwIcon}
           title="Listened again today"
           onPress={() => onChange(today)}
           style={styles.relisten}
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   relisten: {
     alignSelf: 'flex-start',
     marginLeft: iconSizes.md + spacing.md,
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.sm,
   },
 });

@@ -54,7 +54,7 @@ export function RatingField({ value, onChange }: Props) {
       <Row gap="sm" style={styles.stepper}>
         <IconButton
           icon={MinusIcon}
-          background="raised"
+          background="divider"
           label="Lower rating"
           disabled={value === MIN_RATING}
           onPress={() => stepRating(-1)}
@@ -72,7 +72,7 @@ export function RatingField({ value, onChange }: Props) {
         </Column>
         <IconButton
           icon={PlusIcon}
-          background="raised"
+          background="divider"
           label="Raise rating"
           disabled={value === MAX_RATING}
           onPress={() => stepRating(1)}
@@ -81,7 +81,8 @@ export function RatingField({ value, onChange }: Props) {
       {/* The native slider announces a percentage and has no empty value, so this view speaks for it. */}
       <Column
         accessible
-        role="slider"
+        // role="slider" sets no trait on iOS, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Rating"
         aria-valuetext={value === null ? 'No rating' : formatRating(value)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
@@ -99,7 +100,7 @@ export function RatingField({ value, onChange }: Props) {
             onValueChange={selectRating}
             onSlidingComplete={selectRating}
             minimumTrackTintColor={colors.chart}
-            maximumTrackTintColor={colors.inputBorder}
+            maximumTrackTintColor={colors.divider}
             thumbTintColor={value === null ? colors.textTertiary : ratedThumbColor}
             style={styles.slider}
           />

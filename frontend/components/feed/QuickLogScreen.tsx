@@ -18,6 +18,7 @@ import { HeadphonesIcon, SearchIcon } from '@/theme/icons';
 export function QuickLogScreen() {
   const newEpisodes = useNewEpisodes();
   const listenLater = useListenLater();
+  const haveBothFailed = [newEpisodes, listenLater].every(({ items, error }) => !items && error);
   return (
     <Screen
       title="Log an episode"
@@ -36,21 +37,23 @@ export function QuickLogScreen() {
         }}
         placeholder={<EpisodeRowsPlaceholder count={2} />}
         header={
-          <>
-            <TodayLogs />
-            <ContentSection
-              title="New from your shows"
-              result={newEpisodes}
-              placeholder={<EpisodeRowsPlaceholder count={4} />}
-              isCatalog
-            >
-              {(episodes) =>
-                episodes.map((episode) => (
-                  <EpisodeRow key={episode.id} episode={episode} opensEditor />
-                ))
-              }
-            </ContentSection>
-          </>
+          !haveBothFailed && (
+            <>
+              <TodayLogs />
+              <ContentSection
+                title="New from your shows"
+                result={newEpisodes}
+                placeholder={<EpisodeRowsPlaceholder count={4} />}
+                isCatalog
+              >
+                {(episodes) =>
+                  episodes.map((episode) => (
+                    <EpisodeRow key={episode.id} episode={episode} opensEditor />
+                  ))
+                }
+              </ContentSection>
+            </>
+          )
         }
         renderItem={({ item, index }) => (
           <>

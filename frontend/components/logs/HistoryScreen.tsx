@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/shell/Screen';
 import { ARTWORK_SIZES } from '@/components/ui/Artwork';
@@ -18,6 +17,7 @@ import { useSearchText } from '@/hooks/useSearchText';
 import type { HistoryEntry, HistorySort } from '@/services/logs/history';
 import { ArrowDownWideNarrowIcon, SearchIcon, XIcon } from '@/theme/icons';
 import { GUTTER, spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/theme';
 import { formatDate } from '@/utils/dates';
 
 import { HistoryRow } from './HistoryRow';
@@ -41,6 +41,8 @@ export function HistoryScreen({ userId }: { userId: string }) {
     title: String(value ?? 'All'),
   }));
   const isSortedByDate = sort === 'date';
+  const isHistoryEmpty = history.items?.length === 0 && !filter.q && !year;
+  const styles = useStyles(themedStyles);
 
   function toggleSearch() {
     search.setText('');
@@ -68,26 +70,29 @@ export function HistoryScreen({ userId }: { userId: string }) {
           />
         </Column>
       )}
-      <Row gap="sm" style={styles.filters}>
-        <ChipGroup label="Year" options={yearOptions} value={year} onChange={setYear} />
-        <Chip
-          icon={ArrowDownWideNarrowIcon}
-          title={isSortedByDate ? 'Date' : 'Rating'}
-          label={`Sorted by ${sort}`}
-          accessibilityHint="Changes the order"
-          onPress={() => setSort(isSortedByDate ? 'rating' : 'date')}
-        />
-      </Row>
+      {!isHistoryEmpty && (
+        <Row style={styles.filters}>
+          <ChipGroup label="Year" options={yearOptions} value={year} onChange={setYear} />
+          <Chip
+            icon={ArrowDownWideNarrowIcon}
+            title={isSortedByDate ? 'Date' : 'Rating'}
+            label={`Sorted by ${sort}`}
+            accessibilityHint="Changes the order"
+            onPress={() => setSort(isSortedByDate ? 'rating' : 'date')}
+            style={styles.sort}
+          />
+        </Row>
+      )}
       <PagedList
         // Another filter starts at the top.
         key={JSON.stringify(filter)}
         result={history}
         placeholder={<RowsPlaceholder count={8} image={ARTWORK_SIZES.compact} />}
         empty={
-          filter.q || year ? (
-            <NothingFound description="No log matches these filters." />
-          ) : (
+          isHistoryEmpty ? (
             <NoLogsMessage isOwn={isOwn} />
+          ) : (
+            <NothingFound description="No log matches these filters." />
           )
         }
         renderItem={({ item, index }) => (
@@ -103,7 +108,9 @@ export function HistoryScreen({ userId }: { userId: string }) {
   );
 }
 
-const styles = StyleSheet.create({
+const themedStyles = createThemedStyles((colors) => ({
   search: { paddingBottom: spacing.sm },
   filters: { paddingRight: GUTTER },
-});
+  // The year chips scroll behind this edge.
+  sort: { paddingLeft: spacing.sm, borderLeftWidth: 1, borderLeftColor: colors.divider },
+}));

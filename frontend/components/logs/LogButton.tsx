@@ -14,6 +14,7 @@ export function LogButton({ episode }: { episode: EpisodeListItem }) {
       color="onAccent"
       background="accent"
       label={`Edit log of ${episode.title}`}
+      isAtEnd
       onPress={onPress}
     />
   ) : (
@@ -21,6 +22,7 @@ export function LogButton({ episode }: { episode: EpisodeListItem }) {
       icon={PlusIcon}
       background="raised"
       label={`Log ${episode.title}`}
+      isAtEnd
       onPress={onPress}
     />
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useHasDraft, useOutboxEntry, useViewerLog } from '@/hooks/account/useOutbox';
@@ -9,34 +9,30 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { EpisodeListItem } from '@/services/api/generated';
 import { isRefusal } from '@/services/offline/OutboxTable';
 import { useToday } from '@/stores/clockStore';
-import { PlusIcon } from '@/theme/icons';
 import { formatDay } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
 
 import { LogMarks, UnsentBadge } from './LogMarks';
 import { UnsentLogCard } from './UnsentLogCard';
 
-/** The viewer's log on Episode, or the button that creates it. */
+export function DraftNote({ episodeId }: { episodeId: number }) {
+  if (!useHasDraft(episodeId)) return null;
+  return (
+    <Text variant="caption" color="textSecondary" centered>
+      You have an unsaved draft
+    </Text>
+  );
+}
+
+/** The viewer's log on Episode. */
 export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
   const { openLogEditor } = useAppNavigation();
   const today = useToday();
   const log = useViewerLog(episode);
   const entry = useOutboxEntry(episode.id);
-  const draftNote = useHasDraft(episode.id) && (
-    <Text variant="caption" color="textSecondary" centered={!log}>
-      You have an unsaved draft
-    </Text>
-  );
 
   if (entry && isRefusal(entry.status)) return <UnsentLogCard entry={entry} />;
-  if (!log) {
-    return (
-      <Column gap="sm">
-        <Button title="Log" icon={PlusIcon} onPress={() => openLogEditor(episode)} />
-        {draftNote}
-      </Column>
-    );
-  }
+  if (!log) return null;
   return (
     <Panel role="region" aria-label="Your log" tone="accent">
       <Row gap="sm" spaceBetween wrap>
@@ -49,7 +45,7 @@ export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
       <Row gap="sm" wrap>
         {log.review !== null && <Text style={styles.review}>{log.review}</Text>}
         <UnsentBadge episodeId={episode.id} />
-        {draftNote}
+        <DraftNote episodeId={episode.id} />
         <Button
           title="Edit log"
           size="small"

@@ -35,7 +35,7 @@ export function FollowListScreen({
   const profile = useProfile(userId).data;
   const users = useFollowList(userId, direction);
   return (
-    <Screen title={profile?.display_name}>
+    <Screen title={profile?.display_name ?? 'People'}>
       <Column gutter>
         <SegmentedControl
           label="List"

@@ -17,12 +17,17 @@ import { radii, spacing } from '@/theme/metrics';
 import { ProfileCounts } from './ProfileCounts';
 import { TasteMatchButton } from './TasteMatchButton';
 
+const LONG_NAME_LENGTH = 24;
+
 export function ProfileIdentity({ profile }: { profile: ProfileData }) {
   return (
     <Row gap="lg" gutter>
       <Avatar user={profile} size="large" />
       <Column fill>
-        <Text role="heading" variant="heading">
+        <Text
+          role="heading"
+          variant={profile.display_name.length > LONG_NAME_LENGTH ? 'rowTitle' : 'heading'}
+        >
           {profile.display_name}
         </Text>
         <Row gap="sm" wrap>
@@ -86,7 +91,13 @@ function OwnActions() {
         onPress={() => router.navigate('/listen-later')}
         style={styles.action}
       />
-      <IconButton icon={LogOutIcon} background="raised" label="Sign out" onPress={signOut} />
+      <IconButton
+        icon={LogOutIcon}
+        background="raised"
+        label="Sign out"
+        isAtEnd
+        onPress={signOut}
+      />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { AVATAR_SIZES } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollArea } from '@/components/ui/List';
 import { LoadFailure } from '@/components/ui/LoadFailure';
-import { RowsPlaceholder } from '@/components/ui/Placeholder';
+import { HeaderPlaceholder } from '@/components/ui/Placeholder';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useBlock } from '@/hooks/queries/blocks';
@@ -26,9 +26,30 @@ export function ProfileScreen({ userId, isTabRoot }: { userId: string; isTabRoot
   // A cached profile is not shown once its user is deleted or hidden.
   const profile = getErrorKind(query.error) === 'notFound' ? undefined : query.data;
 
+  const actions = (
+    <>
+      {(isOwn || profile) && (
+        <IconButton
+          icon={HistoryIcon}
+          label="History"
+          onPress={() => router.navigate(`/user/${userId}/history`)}
+        />
+      )}
+      {isOwn ? (
+        <IconButton
+          icon={SettingsIcon}
+          label="Settings"
+          onPress={() => router.navigate('/settings')}
+        />
+      ) : (
+        profile && <ModerationMenu user={profile} />
+      )}
+    </>
+  );
+
   if (!profile || (query.error && !isFullProfile(profile))) {
     return (
-      <Screen title="Profile" isTabRoot={isTabRoot}>
+      <Screen title="Profile" isTabRoot={isTabRoot} actions={actions}>
         <ScrollArea>
           {profile && <ProfileIdentity profile={profile} />}
           {query.error ? <LoadFailure state={query} /> : <ProfilePlaceholder />}
@@ -40,28 +61,7 @@ export function ProfileScreen({ userId, isTabRoot }: { userId: string; isTabRoot
     return <BlockedProfileScreen profile={profile} />;
 
   return (
-    <Screen
-      title="Profile"
-      isTabRoot={isTabRoot}
-      actions={
-        <>
-          <IconButton
-            icon={HistoryIcon}
-            label="History"
-            onPress={() => router.navigate(`/user/${userId}/history`)}
-          />
-          {isOwn ? (
-            <IconButton
-              icon={SettingsIcon}
-              label="Settings"
-              onPress={() => router.navigate('/settings')}
-            />
-          ) : (
-            <ModerationMenu user={profile} />
-          )}
-        </>
-      }
-    >
+    <Screen title="Profile" isTabRoot={isTabRoot} actions={actions}>
       <ProfileTabs
         userId={userId}
         isOwn={isOwn}
@@ -92,10 +92,7 @@ function BlockedProfileScreen({ profile }: { profile: UserProfile }) {
 function ProfilePlaceholder() {
   return (
     <>
-      <RowsPlaceholder
-        count={1}
-        image={{ size: AVATAR_SIZES.large.diameter, radius: radii.full }}
-      />
+      <HeaderPlaceholder image={{ size: AVATAR_SIZES.large.diameter, radius: radii.full }} />
       <EpisodeRowsPlaceholder />
     </>
   );

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
 import { HistoryRow } from '@/components/logs/HistoryRow';
 import { NoLogsMessage } from '@/components/logs/NoLogsMessage';
+import { FIND_EPISODE_ACTION } from '@/components/search/searchActions';
 import { Stats } from '@/components/stats/Stats';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -14,6 +14,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { type ProfileTab, useProfileTab } from '@/hooks/queries/profileTabs';
 import { HeartIcon, HistoryIcon } from '@/theme/icons';
 import { GUTTER, spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/theme';
 
 const TAB_OPTIONS: Choice<ProfileTab>[] = [
   { value: 'recent', title: 'Recent' },
@@ -32,6 +33,7 @@ export function ProfileTabs({
   header: ReactNode;
 }) {
   const [tab, setTab] = useState<ProfileTab>('recent');
+  const styles = useStyles(themedStyles);
   const result = useProfileTab(userId, tab);
   const contentWithoutRows = {
     recent: <NoLogsMessage isOwn={isOwn} />,
@@ -39,6 +41,7 @@ export function ProfileTabs({
       <StateMessage
         icon={HeartIcon}
         title="No favorites yet"
+        action={isOwn ? FIND_EPISODE_ACTION : undefined}
         description={
           isOwn
             ? 'Turn on Favorite when you log an episode you love.'
@@ -84,7 +87,12 @@ export function ProfileTabs({
   );
 }
 
-const styles = StyleSheet.create({
-  tabs: { paddingTop: spacing.md },
+const themedStyles = createThemedStyles((colors) => ({
+  tabs: {
+    marginTop: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   historyButton: { marginHorizontal: GUTTER, marginTop: spacing.lg },
-});
+}));

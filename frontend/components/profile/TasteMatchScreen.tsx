@@ -37,7 +37,7 @@ export function TasteMatchScreen({ userId }: { userId: string }) {
         <StateMessage
           icon={SparklesIcon}
           title="Not enough in common yet"
-          description={`${overlap} A match takes 5.`}
+          description={`Rate 5 of the same episodes to see your match. So far: ${shared_count}.`}
           action={{
             title: 'See their history',
             onPress: () => router.navigate(`/user/${userId}/history`),

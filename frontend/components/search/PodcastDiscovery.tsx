@@ -1,6 +1,7 @@
 import { EpisodeRow, EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
 import { PodcastRow } from '@/components/catalog/PodcastRow';
 import { ScrollArea } from '@/components/ui/List';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { StateMessage } from '@/components/ui/StateMessage';
 import {
@@ -33,10 +34,17 @@ export function PodcastDiscovery() {
     ({ items }) => items?.length === 0,
   );
 
+  const loadState = combineLoadStates(...sections);
+
+  if (sections.every(({ items, error }) => !items && error)) {
+    return (
+      <ScrollArea>
+        <LoadFailure state={loadState} />
+      </ScrollArea>
+    );
+  }
   return (
-    <ScrollArea
-      refreshControl={<PullToRefresh onRefresh={combineLoadStates(...sections).refetch} />}
-    >
+    <ScrollArea refreshControl={<PullToRefresh onRefresh={loadState.refetch} />}>
       <ContentSection
         title="Recently logged by people you follow"
         result={recentlyLogged}

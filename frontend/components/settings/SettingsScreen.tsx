@@ -33,6 +33,7 @@ import {
   SmartphoneIcon,
   SunIcon,
   TrashIcon,
+  UserIcon,
 } from '@/theme/icons';
 import { GUTTER, spacing } from '@/theme/metrics';
 import type { ColorScheme } from '@/theme/theme';
@@ -127,6 +128,12 @@ export function SettingsScreen() {
             title="Privacy Policy"
             trailing={EXTERNAL_LINK_ICON}
             onPress={() => openLink(`${apiUrl}/privacy`)}
+          />
+          <MenuRow
+            icon={UserIcon}
+            title="About account deletion"
+            trailing={EXTERNAL_LINK_ICON}
+            onPress={() => openLink(`${apiUrl}/account-deletion`)}
           />
         </SettingsGroup>
         <Text

@@ -70,9 +70,17 @@ export function Stats({ userId, isOwn }: { userId: string; isOwn: boolean }) {
 
 function StatsPlaceholder() {
   return (
-    <Placeholder count={3}>
-      <Column gutter style={styles.stats}>
-        <PlaceholderBlock height={CHART_HEIGHT + spacing.xxl} radius={radii.lg} />
+    <Placeholder>
+      <Column gap="sm" gutter style={styles.stats}>
+        <Row gap="sm">
+          {[0, 1, 2].map((index) => (
+            <Column key={index} fill>
+              <PlaceholderBlock height={CHART_HEIGHT} radius={radii.lg} />
+            </Column>
+          ))}
+        </Row>
+        <PlaceholderBlock height={2 * CHART_HEIGHT} radius={radii.lg} />
+        <PlaceholderBlock height={2 * CHART_HEIGHT} radius={radii.lg} />
       </Column>
     </Placeholder>
   );

@@ -12,6 +12,8 @@ type Props = IconProps &
     /** Draws a circle of this colour behind the icon. */
     background?: ColorName;
     hasBadge?: boolean;
+    /** Aligns the circle, instead of its larger touch target, with the end of a row. */
+    isAtEnd?: boolean;
   };
 
 export function IconButton({
@@ -20,6 +22,7 @@ export function IconButton({
   disabled,
   background,
   hasBadge,
+  isAtEnd,
   ...iconProps
 }: Props) {
   const { colors } = useTheme();
@@ -29,7 +32,7 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={disabled}
-      style={disabled && styles.disabled}
+      style={[disabled && styles.disabled, isAtEnd && styles.atEnd]}
     >
       <View style={[styles.circle, background && { backgroundColor: colors[background] }]}>
         <Icon size={background ? 'md' : 'lg'} {...iconProps} />
@@ -48,6 +51,7 @@ const themedStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  atEnd: { marginRight: -spacing.xs },
   disabled: { opacity: 0.4 },
   badge: {
     position: 'absolute',

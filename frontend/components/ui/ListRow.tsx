@@ -25,8 +25,12 @@ export function ListRow({ label, onPress, children, action }: Props) {
   const styles = useStyles(themedStyles);
   return (
     <ListItem>
-      <Row gap="xs">
-        <Touchable label={label} onPress={onPress} style={styles.content}>
+      <Row>
+        <Touchable
+          label={label}
+          onPress={onPress}
+          style={[styles.content, Boolean(action) && styles.beforeAction]}
+        >
           <Row gap="md">{children}</Row>
         </Touchable>
         {action}
@@ -37,5 +41,6 @@ export function ListRow({ label, onPress, children, action }: Props) {
 
 const themedStyles = createThemedStyles((colors) => ({
   item: { marginHorizontal: GUTTER, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  beforeAction: { marginRight: spacing.xs },
   content: { flex: 1, paddingVertical: spacing.md },
 }));

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, spacing } from '@/theme/metrics';
+import { radii, spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 
 import { Column, Row } from './Layout';
@@ -43,24 +43,45 @@ export function PlaceholderBlock({
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.divider }} />;
 }
 
-type RowsProps = { count?: number; image?: { size: number; radius: number } };
+type ImageShape = { size: number; radius: number };
 
-export function RowsPlaceholder({ count = 6, image }: RowsProps) {
+function TitlePlaceholder({ image }: { image?: ImageShape }) {
+  return (
+    <Row gap="md">
+      {image && <PlaceholderBlock width={image.size} height={image.size} radius={image.radius} />}
+      <Column fill gap="sm">
+        <PlaceholderBlock width="75%" height={spacing.lg} />
+        <PlaceholderBlock width="40%" />
+      </Column>
+    </Row>
+  );
+}
+
+export function RowsPlaceholder({ count = 6, image }: { count?: number; image?: ImageShape }) {
   return (
     <Placeholder count={count}>
       <ListItem style={styles.row}>
-        <Row gap="md">
-          {image && (
-            <PlaceholderBlock width={image.size} height={image.size} radius={image.radius} />
-          )}
-          <Column fill gap="sm">
-            <PlaceholderBlock width="75%" height={spacing.lg} />
-            <PlaceholderBlock width="40%" />
-          </Column>
-        </Row>
+        <TitlePlaceholder image={image} />
       </ListItem>
     </Placeholder>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+/** The top of Podcast or of a profile: an image, a title, two lines and a control. */
+export function HeaderPlaceholder({ image }: { image: ImageShape }) {
+  return (
+    <Placeholder>
+      <Column gap="lg" gutter style={styles.header}>
+        <TitlePlaceholder image={image} />
+        <PlaceholderBlock />
+        <PlaceholderBlock width="70%" />
+        <PlaceholderBlock height={TOUCH_TARGET} radius={radii.lg} />
+      </Column>
+    </Placeholder>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  header: { paddingBottom: spacing.lg },
+});

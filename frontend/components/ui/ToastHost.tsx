@@ -20,7 +20,6 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastMessage icon={CircleAlertIcon} color="error" message={text1} />,
 };
 
-/** A native modal covers the root host, so each modal mounts its own. The last mounted one is used. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   // At the bottom of Sign-in, a toast would cover the button that it asks the user to tap again.

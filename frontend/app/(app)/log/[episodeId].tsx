@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
 import { LogEditor } from '@/components/editor/LogEditor';
 import { ModalScreen } from '@/components/shell/ModalScreen';
+import { FormPlaceholder } from '@/components/ui/FormPlaceholder';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { useEpisode } from '@/hooks/queries/episodes';
 
@@ -13,7 +13,7 @@ export default function LogEditorRoute() {
   if (query.data) return <LogEditor key={episodeId} episode={query.data} />;
   return (
     <ModalScreen title="Log episode">
-      {query.error ? <LoadFailure state={query} isCatalog /> : <EpisodeRowsPlaceholder count={1} />}
+      {query.error ? <LoadFailure state={query} isCatalog /> : <FormPlaceholder />}
     </ModalScreen>
   );
 }
