@@ -81,6 +81,9 @@ export const browserFakes: Omit<Dependencies, 'apiUrl' | 'requestGoogleIdToken'>
     link.click();
   },
 
+  // A download belongs to the browser.
+  deleteSharedFiles() {},
+
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     return file ? { byteCount: file.size, formValue: file, deleteCopy: () => {} } : null;

@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect, type Locator, type Route } from '@playwright/test';
 
 import { blockUser, getMyProfile, likeReview, unlikeReview } from '@/services/api/generated';
 
@@ -13,7 +13,7 @@ async function expectLinkedPage(link: Locator, title: RegExp) {
   await expect((await newPage).getByRole('heading', { level: 1 })).toHaveText(title);
 }
 
-test('a like counts at once and shows as unread activity to its author', async ({
+test('a like shows as unread activity to its author', async ({
   page,
   user,
   friend,
@@ -35,6 +35,39 @@ test('a like counts at once and shows as unread activity to its author', async (
   await expect(
     getRow(authorPage, `${user.handle} liked your review of ${episode.title}`),
   ).toBeVisible();
+});
+
+test('a like counts at once and reverts when its request fails', async ({ page, user, friend }) => {
+  await postLog(friend, { review: 'Worth it.' });
+  const heldRoute = new Promise<Route>((resolve) => void page.route('**/likes/*', resolve));
+  await launchApp(page, user);
+
+  await getButton(page, 'Like, 0 likes').click();
+  await expect(getButton(page, 'Unlike, 1 like')).toBeVisible();
+  await (await heldRoute).fulfill({ status: 500 });
+
+  await expect(getButton(page, 'Like, 0 likes')).toBeVisible();
+});
+
+test('a person is reported from their profile', async ({ page, user, friend }) => {
+  await launchApp(page, user, `/user/${friend.id}`);
+
+  await getButton(page, `More options for ${friend.handle}`).click();
+  await answerDialog(page, `Report ${friend.handle}`);
+  await page.getByRole('radio', { name: 'Impersonation' }).click();
+  await getButton(page, 'Send report').click();
+
+  await expect(getHeading(page, 'Report sent')).toBeVisible();
+});
+
+test('an open History empties when its owner blocks the reader', async ({ page, user, friend }) => {
+  await postLog(friend, { review: 'Soon hidden.' });
+  await launchApp(page, user, `/user/${friend.id}/history`);
+  await expect(getRow(page, 'Soon hidden.')).toBeVisible();
+
+  await blockUser({ client: friend.client, path: { user_id: user.id } });
+
+  await expect(getHeading(page, 'Not available')).toBeVisible();
 });
 
 test('undoing a like removes its activity entry', async ({ page, user, friend }) => {
@@ -62,7 +95,7 @@ test('the Log Editor offers the spoiler switch once there is review text', async
 
   await page.getByRole('textbox', { name: 'Review' }).fill('The ending.');
   await spoilerSwitch.click();
-  const saveResponse = page.waitForResponse(`**/logs/${episode.id}`);
+  const saveResponse = page.waitForResponse(`**/logs/${episode.id}?*`);
   await getButton(page, 'Save').click();
 
   expect(await (await saveResponse).json()).toMatchObject({ spoiler: true });

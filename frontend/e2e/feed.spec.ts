@@ -153,3 +153,29 @@ test('a newcomer follows several suggested people under the empty feed', async (
   await expectRowOrder(page, [second.handle, first.handle]);
   await expect(getHeading(page, EMPTY_FEED_TITLE)).toBeHidden();
 });
+
+test('a deletion above the reader does not move the rows', async ({ page, user, friend }) => {
+  await postNumberedReviews(friend, 14);
+  const newestLog = await postLog(friend, { review: 'Soon deleted.' });
+  await launchApp(page, user);
+  const row = getRow(page, 'Review 7.');
+  await scrollToRow(page, row);
+  await row.hover();
+  const expectedY = (await row.boundingBox())?.y ?? NaN;
+  const refetch = page.waitForResponse('**/feed');
+
+  await removeLog(friend, newestLog);
+  await refetch;
+
+  await expect.poll(async () => (await row.boundingBox())?.y).toBeCloseTo(expectedY, -1);
+});
+
+test('a deleted review leaves the open Episode', async ({ page, user, friend }) => {
+  const log = await postLog(friend, { rating: 8, review: 'Soon deleted.' });
+  await launchApp(page, user, `/episode/${log.episode_id}`);
+  await expect(getRow(page, 'Soon deleted.')).toBeVisible();
+
+  await removeLog(friend, log);
+
+  await expect(getRow(page, 'Soon deleted.')).toBeHidden();
+});

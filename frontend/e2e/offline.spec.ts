@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { takeUnratedEpisode } from './support/catalog';
+import { logEpisode, takeUnratedEpisode } from './support/catalog';
 import { launchApp, test } from './support/fixtures';
 import { getButton, getHeading, getRegion, getRow, getText, selectTab } from './support/locators';
+import { getReviewField } from './support/logEditor';
 import {
   disconnectNetwork,
   launchOnNewEpisode,
@@ -10,7 +11,7 @@ import {
   saveReview,
   waitUntilStored,
 } from './support/offline';
-import { addFollow, postLog } from './support/social';
+import { addFollow, expectRowOrder, postLog } from './support/social';
 import type { TestUser } from './support/users';
 
 const FRIEND_REVIEW = 'Heard it on the night train.';
@@ -152,4 +153,39 @@ test('the recovery screen restarts the app and keeps a pending log', async ({
 
   await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
   await expect.poll(() => listSavedReviews(user)).toEqual(['Written before the crash.']);
+});
+
+test('a stale row opens the editor with a log that another cached list holds', async ({
+  page,
+  user,
+}) => {
+  const episode = await takeUnratedEpisode(user);
+  await launchApp(page, user, `/podcast/${episode.podcast_id}`);
+  await page.getByRole('searchbox').fill(episode.title);
+  const logButton = getButton(page, `Log ${episode.title}`);
+  await expect(logButton).toBeVisible();
+  await logEpisode(user, episode, { review: 'From my other phone.', rating: 8 });
+  await selectTab(page, 'Profile');
+  await getButton(page, 'History').click();
+  await getButton(page, 'Search history').click();
+  await page.getByRole('searchbox').fill('other phone');
+  await expect(getRow(page, episode.title)).toBeVisible();
+  await disconnectNetwork(page);
+  await selectTab(page, 'Feed');
+
+  await logButton.click();
+
+  await expect(getReviewField(page)).toHaveValue('From my other phone.');
+});
+
+test('History can be sorted offline', async ({ page, user }) => {
+  await postLog(user, { rating: 9, review: 'Higher.' });
+  await postLog(user, { rating: 4, review: 'Lower.' });
+  await launchApp(page, user, `/user/${user.id}/history`);
+  await expectRowOrder(page, ['Lower.', 'Higher.']);
+  await disconnectNetwork(page);
+
+  await getButton(page, 'Sorted by date').click();
+
+  await expectRowOrder(page, ['Higher.', 'Lower.']);
 });

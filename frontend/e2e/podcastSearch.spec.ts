@@ -9,13 +9,34 @@ test('a late response to an older query leaves the newer results', async ({ page
   await page.route('**/catalog/search?q=kitchen', (route) => heldRoutes.push(route));
   await page.getByRole('searchbox').fill('kitchen');
   await expect.poll(() => heldRoutes.length).toBe(1);
-  await page.getByRole('searchbox').fill('carrier wave');
-  const results = getRegion(page, 'Podcasts').getByRole('article');
-  await expect(results).toHaveText([/Carrier Wave/]);
+  const abortedRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('search?q=kitchen'),
+  );
 
+  await page.getByRole('searchbox').fill('carrier wave');
+  await abortedRequest;
   for (const route of heldRoutes) await route.fulfill({ response: await route.fetch() });
 
-  await expect(results).toHaveText([/Carrier Wave/]);
+  await expect(getRegion(page, 'Podcasts').getByRole('article')).toHaveText([/Carrier Wave/]);
+});
+
+test('a search needs two characters and a pause of 400 ms', async ({ page, user }) => {
+  await page.clock.install();
+  await launchApp(page, user, '/search');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 5000);
+  const firstRequest = page.waitForRequest('**/catalog/search?*');
+
+  for (const [text, pauseMs] of [
+    ['h', 500],
+    ['ha', 399],
+    ['hi', 400],
+  ] as const) {
+    await page.getByRole('searchbox').fill(text);
+    await page.clock.runFor(pauseMs);
+  }
+
+  expect((await firstRequest).url()).toMatch(/q=hi$/);
 });
 
 test('the Episodes section stays usable when podcast search fails', async ({ page, user }) => {

@@ -44,6 +44,9 @@ test('Stats counts an unrated log in the totals but not in the ratings', async (
 });
 
 test.describe('History', () => {
+  // West of UTC, a date that passed through UTC would show as the previous day.
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
   test.beforeEach(async ({ page, user }) => {
     await postLog(user, { listened_on: '2025-01-01', rating: 6, review: 'Middling.' });
     await postLog(user, { listened_on: '2025-06-15', review: 'Unrated.' });
@@ -51,6 +54,10 @@ test.describe('History', () => {
     await launchApp(page, user, '/profile');
     await getButton(page, 'History').click();
     await expectRowOrder(page, ['Unrated.', 'Middling.', 'Superb.']);
+  });
+
+  test('lists January 1 under January', async ({ page }) => {
+    await expect(getHeading(page, 'January 2025')).toBeVisible();
   });
 
   test('filters by the listened year', async ({ page }) => {

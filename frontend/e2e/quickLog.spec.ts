@@ -6,6 +6,7 @@ import { logEpisode, takeUnratedEpisode } from './support/catalog';
 import { launchApp, test } from './support/fixtures';
 import { getButton, getHeading, getRegion, getRow, selectTab } from './support/locators';
 import { submitLogEditor } from './support/logEditor';
+import { disconnectNetwork, listSavedReviews, waitUntilStored } from './support/offline';
 import type { TestUser } from './support/users';
 
 /** Logs an old episode and returns the newest episode of its podcast. */
@@ -25,7 +26,7 @@ async function logInThreeTaps(page: Page, episode: EpisodeListItem): Promise<voi
 test('three taps from launch log a new episode', async ({ page, user }) => {
   const episode = await prepareNewEpisode(user);
   await launchApp(page, user);
-  const saveResponse = page.waitForResponse(`**/logs/${episode.id}`);
+  const saveResponse = page.waitForResponse(`**/logs/${episode.id}?*`);
 
   await logInThreeTaps(page, episode);
 
@@ -34,20 +35,31 @@ test('three taps from launch log a new episode', async ({ page, user }) => {
   await expect(getRow(getRegion(page, 'New from your shows'), episode.title)).toBeHidden();
 });
 
-test('three taps log a new episode offline, from a list that was never opened', async ({
-  page,
-  context,
-  user,
-}) => {
+test('three taps from an offline launch log a new episode', async ({ page, context, user }) => {
   const episode = await prepareNewEpisode(user);
-  const prefetchResponse = page.waitForResponse(/new-episodes/);
   await launchApp(page, user);
-  await (await prefetchResponse).finished();
+  await waitUntilStored(page, 'new-episodes');
   await context.setOffline(true);
+  await page.reload();
 
   await logInThreeTaps(page, episode);
 
   await expect(getRow(getRegion(page, 'Logged today'), episode.title)).toContainText('Pending');
+  await context.setOffline(false);
+  await expect.poll(() => listSavedReviews(user)).toHaveLength(2);
+});
+
+test('a slow check for new episodes completes without its screen', async ({ page, user }) => {
+  const episode = await prepareNewEpisode(user);
+  const json = { items: [], next_cursor: null, catalog_unavailable: false, is_refreshing: true };
+  await page.route('**/new-episodes', (route) => route.fulfill({ json }), { times: 2 });
+  await launchApp(page, user);
+  await waitUntilStored(page, String(episode.id));
+  await disconnectNetwork(page);
+
+  await getButton(page, 'Log an episode').click();
+
+  await expect(getRow(page, episode.title)).toBeVisible();
 });
 
 test('a bookmarked episode is in Listen later until it is logged', async ({ page, user }) => {

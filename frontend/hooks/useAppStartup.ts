@@ -31,9 +31,11 @@ export function useAppStartup(): boolean {
       readStoredSession(secureStore).then(setSession),
     ]).then(() => setIsStorageRead(true));
 
-    return useSessionStore.subscribe(
-      ({ session }) => void writeStoredSession(secureStore, session),
-    );
+    return useSessionStore.subscribe(({ session }) => {
+      writeStoredSession(secureStore, session).catch((error: unknown) =>
+        console.warn('Writing the session to the secure store failed.', error),
+      );
+    });
   }, [apiUrl, secureStore]);
 
   return isStorageRead && (areFontsLoaded || fontError !== null);

@@ -11,7 +11,8 @@ export function mapObjects(value: unknown, transform: (object: object) => object
   }
 
   let result = value;
-  for (const [key, child] of Object.entries(value)) {
+  for (const key in value) {
+    const child = value[key as keyof typeof value];
     const mappedChild = mapObjects(child, transform);
     if (mappedChild !== child) result = { ...result, [key]: mappedChild };
   }

@@ -8,6 +8,18 @@ function getCommonPrefixLength(first: string[], second: string[]): number {
   return differenceIndex === -1 ? first.length : differenceIndex;
 }
 
+/** Whether a cut at `index` would split an emoji sequence, a flag, or a letter from its accent. */
+function isInsideCharacter(codePoints: string[], index: number): boolean {
+  const before = codePoints.slice(0, index).join('');
+  const after = codePoints[index] ?? '';
+  // A flag is a pair of regional indicators.
+  const indicatorCount = countCodePoints(/[\u{1f1e6}-\u{1f1ff}]*$/u.exec(before)?.[0] ?? '');
+  const continuesCharacter = /\p{M}|\u200d|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}]/u.test(
+    after,
+  );
+  return continuesCharacter || before.endsWith('\u200d') || indicatorCount % 2 === 1;
+}
+
 /**
  * Returns `nextText` with the edit that produced it from `previousText` shortened to fit
  * `maxLength` code points. Typing in the middle of a full field therefore never removes its end.
@@ -22,10 +34,10 @@ export function limitTextEdit(previousText: string, nextText: string, maxLength:
     previous.slice(prefixLength).reverse(),
     next.slice(prefixLength).reverse(),
   );
-  const excessLength = next.length - maxLength;
   const editEndIndex = next.length - suffixLength;
-  next.splice(Math.max(0, editEndIndex - excessLength), excessLength);
-  return next.join('');
+  let cutIndex = Math.max(0, editEndIndex - (next.length - maxLength));
+  while (cutIndex > prefixLength && isInsideCharacter(next, cutIndex)) cutIndex -= 1;
+  return [...next.slice(0, cutIndex), ...next.slice(editEndIndex)].slice(0, maxLength).join('');
 }
 
 /** Returns the first letter or digit of up to `maxCount` words. */
@@ -34,16 +46,36 @@ export function getInitials(text: string, maxCount: number): string {
   return initials.slice(0, maxCount).join('').toUpperCase();
 }
 
+// What PostgreSQL's unaccent converts and Unicode decomposition does not.
+const ASCII_EQUIVALENTS: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+  æ: 'ae',
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
+
+/** Approximates the server's normalization, for searching logs that are only on the phone. */
 export function normalizeSearchText(text: string): string {
-  return text
+  const unaccented = text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+  return unaccented.replace(/[^ -~]/g, (character) => ASCII_EQUIVALENTS[character] ?? character);
 }
 
 export type TextSegment = { text: string; isLink: boolean };
 
-const LINK_PATTERN = /(https?:\/\/[^\s<>()]*[^\s<>().,;:!?'"])/i;
+// A link may hold balanced parentheses, and does not end with the sentence's punctuation.
+const LINK_PATTERN =
+  /(https?:\/\/(?:[^\s<>()]|\([^\s<>()]*\))*(?:[^\s<>().,;:!?'"]|\([^\s<>()]*\)))/i;
 
 export function splitLinks(text: string): TextSegment[] {
   // String.split puts the captured links at the odd indexes.

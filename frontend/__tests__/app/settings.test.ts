@@ -104,7 +104,7 @@ describe('export', () => {
 
     await pressButton(/^Export logs/);
 
-    const file = new File(Paths.cache, 'afterlisten.csv');
+    const file = new File(Paths.cache, 'exports', 'afterlisten.csv');
     await waitFor(() =>
       expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: 'text/csv' }),
     );

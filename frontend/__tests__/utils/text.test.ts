@@ -23,6 +23,8 @@ describe('limitTextEdit', () => {
     ['shortens a paste in the middle', 'abc', 'aWXYZbc', 'aWXbc'],
     ['shortens a paste that replaces a selection', 'abcde', 'aWXYZde', 'aWXde'],
     ['does not split a surrogate pair', 'abcd', 'abcd😀😀', 'abcd😀'],
+    ['does not split a flag', '', 'abcd🇳🇿', 'abcd'],
+    ['does not split a joined emoji', '', 'abc👩‍💻', 'abc'],
   ])('%s', (_, previousText, nextText, expected) => {
     expect(limitTextEdit(previousText, nextText, 5)).toBe(expected);
   });
@@ -55,6 +57,10 @@ describe('normalizeSearchText', () => {
   it('ignores case, accents and character width', () => {
     expect(normalizeSearchText('JOSÉ Ｃafé')).toBe('jose cafe');
   });
+
+  it('converts the apostrophe of a phone keyboard', () => {
+    expect(normalizeSearchText('Modem’s')).toBe("modem's");
+  });
 });
 
 describe('splitLinks', () => {
@@ -64,6 +70,11 @@ describe('splitLinks', () => {
       { text: 'https://example.com/a?b=1', isLink: true },
       { text: ').', isLink: false },
     ]);
+  });
+
+  it('keeps balanced parentheses in a link', () => {
+    const url = 'https://example.com/Serial_(podcast)';
+    expect(splitLinks(`(${url})`)).toContainEqual({ text: url, isLink: true });
   });
 
   it.each(['javascript:alert(1)', 'afterlisten://settings', 'tel:555'])(

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
 import { endSession } from '@/hooks/account/useSignOut';
 import { useOnboardingForm } from '@/hooks/forms/useOnboardingForm';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/services/api/limits';
@@ -28,6 +29,7 @@ const HANDLE_INDICATORS = {
 export function OnboardingScreen() {
   const { control, handleStatus, handleError, canSave, isSaving, focusDisplayName, saveProfile } =
     useOnboardingForm();
+  const { confirmDeletion } = useDeleteAccount();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <FormLayout
@@ -86,6 +88,13 @@ export function OnboardingScreen() {
           tone="accent"
           message="Your logs are visible to everyone signed in."
         />
+        <TextButton
+          title="Delete account"
+          variant="caption"
+          color="textTertiary"
+          onPress={confirmDeletion}
+          style={styles.deleteButton}
+        />
       </FormLayout>
     </SafeAreaView>
   );
@@ -93,6 +102,7 @@ export function OnboardingScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  deleteButton: { alignSelf: 'center' },
   topRow: { marginTop: spacing.xl },
   introduction: { marginVertical: spacing.sm },
 });

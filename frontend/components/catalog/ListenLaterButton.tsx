@@ -1,5 +1,6 @@
 import type { IconProps } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { isUnsentNewLog, useOutboxEntry } from '@/hooks/account/useOutbox';
 import { useListenLaterToggle } from '@/hooks/queries/listenLater';
 import type { EpisodeListItem } from '@/services/api/generated';
 import { BookmarkIcon } from '@/theme/icons';
@@ -7,7 +8,9 @@ import { BookmarkIcon } from '@/theme/icons';
 type Props = Pick<IconProps, 'size' | 'color'> & { episode: EpisodeListItem };
 
 export function ListenLaterButton({ episode, size, color }: Props) {
-  const [isSaved, toggleSaved] = useListenLaterToggle(episode);
+  const [isListed, toggleSaved] = useListenLaterToggle(episode);
+  const isBeingLogged = isUnsentNewLog(useOutboxEntry(episode.id));
+  const isSaved = isListed && !isBeingLogged;
   return (
     <IconButton
       icon={BookmarkIcon}
@@ -15,6 +18,7 @@ export function ListenLaterButton({ episode, size, color }: Props) {
       color={isSaved ? 'accentText' : color}
       filled={isSaved}
       label={isSaved ? 'Remove from Listen later' : 'Add to Listen later'}
+      disabled={isBeingLogged}
       onPress={toggleSaved}
     />
   );

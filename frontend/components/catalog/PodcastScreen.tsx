@@ -124,7 +124,7 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
             )}
             {firstPage && (
               <CatalogNotice
-                state={combineLoadStates(podcastQuery, episodes)}
+                state={combineLoadStates(podcastQuery, episodes, summary)}
                 isCatalogUnavailable={podcast.catalog_unavailable || firstPage.catalog_unavailable}
               />
             )}

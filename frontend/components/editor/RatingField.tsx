@@ -78,7 +78,7 @@ export function RatingField({ value, onChange }: Props) {
           onPress={() => stepRating(1)}
         />
       </Row>
-      {/* The native slider announces a percentage and has no empty value, so this view speaks for it. */}
+      {/* The native slider announces a percentage and has no empty value, so this view provides the accessibility value. */}
       <Column
         accessible
         // role="slider" sets no trait on iOS, so VoiceOver could not adjust it.

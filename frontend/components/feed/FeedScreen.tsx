@@ -1,31 +1,24 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useRef } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useState } from 'react';
 
-import { SuggestedPeople } from '@/components/people/SuggestedPeople';
-import { FIND_PEOPLE_ACTION } from '@/components/search/searchActions';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/IconButton';
-import { PagedList } from '@/components/ui/PagedList';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useHasUnreadActivity } from '@/hooks/queries/activity';
 import { useFeed } from '@/hooks/queries/feed';
-import type { LogEntry } from '@/services/api/generated';
-import { BellIcon, CirclePlusIcon, UsersIcon } from '@/theme/icons';
+import { BellIcon, CirclePlusIcon } from '@/theme/icons';
 
-import { FeedCard, FeedPlaceholder } from './FeedCard';
+import { FeedList } from './FeedList';
 import { NewPostsButton } from './NewPostsButton';
 
 export function FeedScreen() {
-  const listRef = useRef<FlashListRef<LogEntry>>(null);
-  const prefersReducedMotion = useReducedMotion();
+  // A new list starts at the top, whatever position the previous one was maintaining.
+  const [listVersion, setListVersion] = useState(0);
   const { list, newEntryCount, hasMoreNewEntries, showNewEntries } = useFeed();
   const hasUnreadActivity = useHasUnreadActivity();
 
   function scrollToNewEntries() {
     showNewEntries();
-    listRef.current?.scrollToTop({ animated: !prefersReducedMotion });
+    setListVersion(listVersion + 1);
   }
 
   return (
@@ -48,23 +41,7 @@ export function FeedScreen() {
         </>
       }
     >
-      <PagedList
-        listRef={listRef}
-        result={list}
-        renderItem={({ item }) => <FeedCard entry={item} />}
-        placeholder={<FeedPlaceholder />}
-        empty={
-          <>
-            <StateMessage
-              icon={UsersIcon}
-              title="Follow people to see their logs"
-              description="Their ratings and reviews arrive here live."
-              action={FIND_PEOPLE_ACTION}
-            />
-            <SuggestedPeople isOnFeed />
-          </>
-        }
-      />
+      <FeedList key={listVersion} result={list} />
       {newEntryCount > 0 && (
         <NewPostsButton
           count={newEntryCount}

@@ -14,6 +14,9 @@ import { useListenLater } from '@/hooks/queries/listenLater';
 import { useToday } from '@/stores/clockStore';
 import { HeadphonesIcon, SearchIcon } from '@/theme/icons';
 
+// Keeps Listen later within reach below the new episodes.
+const COLLAPSED_EPISODE_COUNT = 5;
+
 /** The episodes that the user has most likely just heard. A row opens the Log Editor. */
 export function QuickLogScreen() {
   const newEpisodes = useNewEpisodes();
@@ -46,11 +49,17 @@ export function QuickLogScreen() {
                 placeholder={<EpisodeRowsPlaceholder count={4} />}
                 isCatalog
               >
-                {(episodes) =>
-                  episodes.map((episode) => (
-                    <EpisodeRow key={episode.id} episode={episode} opensEditor />
-                  ))
-                }
+                {(episodes) => (
+                  <ExpandableRows
+                    collapsedCount={
+                      listenLater.items?.length ? COLLAPSED_EPISODE_COUNT : episodes.length
+                    }
+                  >
+                    {episodes.map((episode) => (
+                      <EpisodeRow key={episode.id} episode={episode} opensEditor />
+                    ))}
+                  </ExpandableRows>
+                )}
               </ContentSection>
             </>
           )

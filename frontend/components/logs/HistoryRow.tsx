@@ -10,10 +10,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { HistoryEntry } from '@/services/logs/history';
 import { useToday } from '@/stores/clockStore';
 import { formatDate, formatDay } from '@/utils/dates';
-import { joinDetails, joinLabels } from '@/utils/format';
+import { formatCount, joinDetails, joinLabels } from '@/utils/format';
 
+import { LogButton } from './LogButton';
 import { describeLogMarks, LogMarks, useUnsentBadge } from './LogMarks';
-import { useSpoilerCover } from './SpoilerCover';
+import { ReviewBody } from './ReviewBody';
 
 type Props = {
   entry: HistoryEntry;
@@ -28,8 +29,14 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
   const day = formatDay(listened_on, useToday());
   const unsentBadge = useUnsentBadge(episode.id);
   const badge = isOwn ? unsentBadge : null;
-  const { isCovered, visibleReview } = useSpoilerCover(entry, episode);
-  const excerpt = isCovered ? 'Review contains spoilers' : visibleReview?.replace(/\s+/g, ' ');
+  const serverEntry = 'user' in entry ? entry : null;
+  const likeCount = serverEntry?.like_count ?? 0;
+  const excerpt =
+    isOwn &&
+    joinDetails(
+      likeCount > 0 && formatCount(likeCount, 'like'),
+      entry.review?.replace(/\s+/g, ' '),
+    );
 
   return (
     <ListRow
@@ -42,6 +49,11 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
         excerpt,
       )}
       onPress={() => openEpisode(episode)}
+      action={!isOwn && <LogButton episode={episode} />}
+      footer={
+        !isOwn &&
+        serverEntry?.review != null && <ReviewBody review={serverEntry} episode={episode} />
+      }
     >
       {hasDayColumn && (
         <Column align="center" style={styles.day}>
@@ -55,7 +67,7 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
       )}
       <Artwork subject={episode} size={hasDayColumn ? 'compact' : 'row'} />
       <EpisodeTitles episode={episode} caption={joinDetails(!hasDayColumn && day, excerpt)} />
-      {badge ? <Badge {...badge} /> : <LogMarks log={entry} />}
+      {badge ? <Badge {...badge} /> : <LogMarks log={entry} isStacked />}
     </ListRow>
   );
 }

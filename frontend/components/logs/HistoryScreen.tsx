@@ -6,16 +6,17 @@ import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { NothingFound } from '@/components/ui/NothingFound';
+import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useHistory, useLogYears } from '@/hooks/queries/history';
+import { useFilteredHistory, useLogYears } from '@/hooks/queries/history';
 import { useProfile } from '@/hooks/queries/profiles';
 import { useSearchText } from '@/hooks/useSearchText';
 import type { HistoryEntry, HistorySort } from '@/services/logs/history';
-import { ArrowDownWideNarrowIcon, SearchIcon, XIcon } from '@/theme/icons';
+import { ArrowDownWideNarrowIcon, CloudOffIcon, SearchIcon, XIcon } from '@/theme/icons';
 import { GUTTER, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
 import { formatDate } from '@/utils/dates';
@@ -35,7 +36,7 @@ export function HistoryScreen({ userId }: { userId: string }) {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const search = useSearchText();
   const filter = { sort, year, q: search.query || undefined };
-  const history = useHistory(userId, filter);
+  const history = useFilteredHistory(userId, filter);
   const yearOptions = [undefined, ...useLogYears(userId)].map((value) => ({
     value,
     title: String(value ?? 'All'),
@@ -87,6 +88,17 @@ export function HistoryScreen({ userId }: { userId: string }) {
         // Another filter starts at the top.
         key={JSON.stringify(filter)}
         result={history}
+        header={
+          history.isPartial && (
+            <Column gutter>
+              <Notice
+                icon={CloudOffIcon}
+                tone="neutral"
+                message="Only recent logs are available offline."
+              />
+            </Column>
+          )
+        }
         placeholder={<RowsPlaceholder count={8} image={ARTWORK_SIZES.compact} />}
         empty={
           isHistoryEmpty ? (

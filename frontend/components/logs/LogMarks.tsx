@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Badge, RatingBadge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { useOutboxEntry } from '@/hooks/account/useOutbox';
 import type { LogValues } from '@/services/logs/logWrites';
 import { CircleAlertIcon, ClockIcon, HeartIcon } from '@/theme/icons';
@@ -28,17 +28,18 @@ export function describeLogMarks({ rating, favorite }: LogValues): string {
   return joinLabels(rating !== null && `rated ${formatRating(rating)}`, favorite && 'favorite');
 }
 
-/** A log's favorite heart and rating. */
-export function LogMarks({ log }: { log: LogValues }) {
+/** A log's favorite heart and rating. `isStacked` leaves a row's title more width. */
+export function LogMarks({ log, isStacked }: { log: LogValues; isStacked?: boolean }) {
   if (!log.favorite && log.rating === null) return null;
+  const Container = isStacked ? Column : Row;
   return (
-    <Row gap="sm">
+    <Container gap={isStacked ? 'xs' : 'sm'} align="center">
       {log.favorite && (
         <View accessible role="img" aria-label="Favorite">
           <Icon icon={HeartIcon} size="sm" color="favorite" filled />
         </View>
       )}
       {log.rating !== null && <RatingBadge rating={log.rating} />}
-    </Row>
+    </Container>
   );
 }

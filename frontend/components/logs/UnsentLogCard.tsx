@@ -57,7 +57,7 @@ export function UnsentLogCard({ entry, children }: { entry: OutboxEntry; childre
         <Button
           title={log ? 'Edit' : 'Log again'}
           size="small"
-          variant={isRefused ? 'primary' : 'secondary'}
+          variant={entry.status === 'refused' ? 'primary' : 'secondary'}
           onPress={() => openLogEditor(entry.episode)}
         />
         {isRefused && (

@@ -5,6 +5,7 @@ import { CatalogNotice } from '@/components/catalog/CatalogNotice';
 import { LoadFailureNotice } from '@/components/ui/LoadFailure';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { ListResult } from '@/hooks/queries/queryHelpers';
+import { getErrorKind } from '@/services/api/errors';
 
 type Props<TItem> = {
   title: string;
@@ -23,13 +24,15 @@ export function ContentSection<TItem>({
   children,
 }: Props<TItem>) {
   const { items, error, isCatalogUnavailable } = result;
-  if (items?.length === 0 && !isCatalogUnavailable) return null;
+  const hasRefreshFailed = error !== null && getErrorKind(error) !== 'offline';
+  if (items?.length === 0 && !isCatalogUnavailable && !hasRefreshFailed) return null;
   return (
     <View role="region" aria-label={title}>
       <SectionLabel title={title} />
       {items && isCatalog && (
         <CatalogNotice state={result} isCatalogUnavailable={isCatalogUnavailable} />
       )}
+      {items && !isCatalog && hasRefreshFailed && <LoadFailureNotice state={result} />}
       {items && children(items)}
       {!items && (error ? <LoadFailureNotice state={result} isCatalog={isCatalog} /> : placeholder)}
     </View>

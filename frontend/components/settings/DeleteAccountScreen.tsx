@@ -3,12 +3,13 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { ScrollArea } from '@/components/ui/List';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
 import { useExport } from '@/hooks/queries/exports';
 import { ShareIcon, TrashIcon } from '@/theme/icons';
 
 export function DeleteAccountScreen() {
-  const { confirmDeletion, isDeleting } = useDeleteAccount();
+  const { confirmDeletion, isDeleting } = useDeleteAccount(useAccount().eraseData);
   const { shareExport, isExporting } = useExport('csv');
   return (
     <Screen title="Delete account">

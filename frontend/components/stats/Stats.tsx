@@ -38,7 +38,8 @@ export function Stats({ userId, isOwn }: { userId: string; isOwn: boolean }) {
     );
   }
 
-  const hours = Number(stats.total_hours.toFixed(stats.total_hours < 10 ? 1 : 0));
+  const hours =
+    stats.total_hours < 100 ? Number(stats.total_hours.toFixed(1)) : Math.floor(stats.total_hours);
   const ratingCount = stats.buckets.reduce((sum, count) => sum + count, 0);
   return (
     <Column gap="sm" gutter style={styles.stats}>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type RefObject, useRef } from 'react';
+import { useRef } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -16,21 +16,13 @@ const SCROLL_PROPS = {
 // Rows are added at the top only after the user's own action, so they should come into view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
-export type ListProps<TItem> = FlashListProps<TItem> & {
-  listRef?: RefObject<FlashListRef<TItem> | null>;
-};
-
 function getItemKey(item: { id: string | number }): string {
   return String(item.id);
 }
 
 /** A screen's virtualized list. A second tap on the tab scrolls it to the top. */
-export function List<TItem extends { id: string | number }>({
-  listRef,
-  ...props
-}: ListProps<TItem>) {
-  const ownRef = useRef<FlashListRef<TItem>>(null);
-  const ref = listRef ?? ownRef;
+export function List<TItem extends { id: string | number }>(props: FlashListProps<TItem>) {
+  const ref = useRef<FlashListRef<TItem>>(null);
   useScrollToTop(ref);
   return (
     <FlashList

@@ -19,9 +19,10 @@ type Props = {
   children: ReactNode;
   /** A second control. It stays outside the pressable area, so that a screen reader reaches it. */
   action?: ReactNode;
+  footer?: ReactNode;
 };
 
-export function ListRow({ label, onPress, children, action }: Props) {
+export function ListRow({ label, onPress, children, action, footer }: Props) {
   const styles = useStyles(themedStyles);
   return (
     <ListItem>
@@ -35,6 +36,7 @@ export function ListRow({ label, onPress, children, action }: Props) {
         </Touchable>
         {action}
       </Row>
+      {footer}
     </ListItem>
   );
 }

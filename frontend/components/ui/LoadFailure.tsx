@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { LoadState } from '@/hooks/queries/queryHelpers';
+import { goBack } from '@/hooks/useAppNavigation';
 import { ERROR_DESCRIPTIONS, type ErrorKind, getErrorKind } from '@/services/api/errors';
 import {
   CloudOffIcon,
@@ -44,7 +45,7 @@ export function LoadFailure(props: Props) {
     <StateMessage
       {...getAppearance(kind)}
       {...ERROR_DESCRIPTIONS[kind]}
-      action={kind === 'notFound' ? undefined : retry}
+      action={kind === 'notFound' ? { title: 'Go back', onPress: goBack } : retry}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,12 +6,12 @@ import type { PagedResult } from '@/hooks/queries/queryHelpers';
 import { getErrorKind } from '@/services/api/errors';
 import { spacing } from '@/theme/metrics';
 
-import { List, type ListProps } from './List';
+import { List } from './List';
 import { LoadFailure, LoadFailureNotice } from './LoadFailure';
 import { PullToRefresh } from './PullToRefresh';
 import { Spinner } from './Spinner';
 
-type Props<TItem> = Omit<ListProps<TItem>, 'data'> & {
+type Props<TItem> = Omit<FlashListProps<TItem>, 'data'> & {
   result: PagedResult<TItem>;
   placeholder: ReactElement;
   empty: ReactElement | null;

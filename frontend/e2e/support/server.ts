@@ -36,6 +36,8 @@ export async function startDevServer(...extraArguments: string[]) {
     if (!line.includes('INFO')) console.error(`Server: ${line}`);
   });
   const exit = once(serverProcess, 'exit');
+  // Also stops the server after a start-up timeout, when no fixture teardown runs.
+  process.once('exit', () => serverProcess.kill());
   await expect(() => fetch(`${url}/health`)).toPass({
     timeout: STARTUP_TIMEOUT_MS,
     intervals: [200],

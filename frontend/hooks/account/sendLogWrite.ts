@@ -4,19 +4,26 @@ import { DISCOVERY_KEY } from '@/hooks/queries/discovery';
 import { getEpisodeKey, updateCachedEpisode } from '@/hooks/queries/episodes';
 import { updateCachedHistory } from '@/hooks/queries/history';
 import { LISTEN_LATER_KEY } from '@/hooks/queries/listenLater';
-import { getPodcastKey } from '@/hooks/queries/podcasts';
+import { getPodcastKey, updateCachedPodcastSummary } from '@/hooks/queries/podcasts';
 import { getUserKey, updateCachedLogCount } from '@/hooks/queries/profiles';
 import { updateCachedStats } from '@/hooks/queries/stats';
 import { TASTE_MATCH_KEY } from '@/hooks/queries/tasteMatch';
-import { deleteLog, type LogRecord, saveLog } from '@/services/api/generated';
+import { deleteLog, type EpisodeListItem, type LogRecord, saveLog } from '@/services/api/generated';
 import { isRefetchable, restartRunningFetches } from '@/services/api/queryClient';
 import type { OutboxEntry } from '@/services/offline/OutboxTable';
 
-async function requestLogWrite({ episode, write }: OutboxEntry): Promise<LogRecord | null> {
-  const path = { episode_id: episode.id };
-  if (write) return (await saveLog({ path, body: write })).data.episode.viewer_log;
-  await deleteLog({ path });
-  return null;
+type EpisodeUpdate = Pick<EpisodeListItem, 'viewer_log'> & Partial<EpisodeListItem>;
+
+async function requestLogWrite({ id, episode, write }: OutboxEntry): Promise<EpisodeUpdate> {
+  // With the sequence number, the server refuses a request that arrives after a newer one.
+  const options = { path: { episode_id: episode.id }, query: { sequence: id } };
+  if (write === null) {
+    await deleteLog(options);
+    return { viewer_log: null };
+  }
+  const { viewer_log, is_in_listen_later } = (await saveLog({ ...options, body: write })).data
+    .episode;
+  return { viewer_log, is_in_listen_later };
 }
 
 /** Sends `entry` and puts the result in the cache, so no screen changes when the entry is removed. */
@@ -26,18 +33,16 @@ export async function sendLogWrite(
   entry: OutboxEntry,
 ): Promise<LogRecord | null> {
   const { episode } = entry;
-  const log = await requestLogWrite(entry);
+  const episodeUpdate = await requestLogWrite(entry);
+  const log = episodeUpdate.viewer_log;
   const change = { episode, log };
 
   restartRunningFetches(queryClient);
   updateCachedHistory(queryClient, userId, change);
   updateCachedLogCount(queryClient, userId, change);
   updateCachedStats(queryClient, userId, change);
-  updateCachedEpisode(
-    queryClient,
-    episode.id,
-    log ? { viewer_log: log, is_in_listen_later: false } : { viewer_log: null },
-  );
+  updateCachedPodcastSummary(queryClient, change);
+  updateCachedEpisode(queryClient, episode.id, episodeUpdate);
 
   const affectedKeys = [
     getEpisodeKey(episode.id),

@@ -7,6 +7,7 @@ import {
 import { useEffect } from 'react';
 
 import { ACTIVITY_KEY } from '@/hooks/queries/activity';
+import { useNewEpisodesSync } from '@/hooks/queries/discovery';
 import { applyFeedEvent } from '@/hooks/queries/feed';
 import type { LiveEvent } from '@/services/api/generated';
 import { isRefetchable } from '@/services/api/queryClient';
@@ -34,6 +35,7 @@ function handleLiveEvent(queryClient: QueryClient, event: LiveEvent): void {
 export function useAccountSync(account: Account | null, token: string): void {
   const { apiUrl, openWebSocket } = useDependencies();
   const queryClient = useQueryClient();
+  useNewEpisodesSync(account !== null);
 
   useEffect(() => {
     if (!account) return;

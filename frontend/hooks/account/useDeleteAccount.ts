@@ -6,15 +6,17 @@ import { useDependencies } from '@/services/platform/dependencies';
 import { showToast } from '@/services/platform/toasts';
 import { setSession } from '@/stores/sessionStore';
 
-import { useAccount } from './useAccount';
-
-export function useDeleteAccount() {
+/** An account without a profile has no data on the phone, and so no `eraseData`. */
+export function useDeleteAccount(eraseData?: () => Promise<void>) {
   const { confirmAction } = useDependencies();
-  const { eraseData } = useAccount();
   const { mutate, isPending } = useMutation({
     mutationFn: () => deleteAccount(),
     async onSuccess() {
-      await eraseData().finally(() => setSession(null));
+      try {
+        await eraseData?.();
+      } finally {
+        setSession(null);
+      }
       showToast('success', 'Your account was deleted');
     },
     onError: (error) => showToast('error', getErrorMessage('Couldn’t delete your account', error)),

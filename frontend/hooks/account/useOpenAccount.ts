@@ -11,6 +11,7 @@ import { Drafts } from '@/services/offline/Drafts';
 import { Outbox } from '@/services/offline/Outbox';
 import { type OutboxEntry, OutboxTable } from '@/services/offline/OutboxTable';
 import { QueryPersister } from '@/services/offline/QueryPersister';
+import { useDependencies } from '@/services/platform/dependencies';
 
 import { sendLogWrite } from './sendLogWrite';
 import type { Account } from './useAccount';
@@ -28,7 +29,11 @@ async function openCache(queryClient: QueryClient, userId: string): Promise<Quer
   }
 }
 
-async function openAccount(queryClient: QueryClient, userId: string): Promise<Account> {
+async function openAccount(
+  queryClient: QueryClient,
+  userId: string,
+  deleteSharedFiles: () => void,
+): Promise<Account> {
   const database = await openOutboxDatabase();
   const outboxTable = new OutboxTable(database, userId);
   const outbox = new Outbox(outboxTable, sendWrite);
@@ -62,6 +67,7 @@ async function openAccount(queryClient: QueryClient, userId: string): Promise<Ac
       drafts.deleteAllDrafts(),
       cache ? cache.deleteAllQueries() : clearCacheDatabase(),
     ]);
+    deleteSharedFiles();
   }
 
   return { userId, outbox, drafts, saveCache, close, eraseData };
@@ -70,14 +76,15 @@ async function openAccount(queryClient: QueryClient, userId: string): Promise<Ac
 /** Returns null until the stored data has loaded. A failure goes to the error boundary. */
 export function useOpenAccount(userId: string): Account | null {
   const queryClient = useQueryClient();
+  const { deleteSharedFiles } = useDependencies();
   const [account, setAccount] = useState<Account | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
   useEffect(() => {
-    const opening = openAccount(queryClient, userId);
+    const opening = openAccount(queryClient, userId, deleteSharedFiles);
     opening.then(setAccount, setError);
     return () => void opening.then((openedAccount) => openedAccount.close(), setError);
-  }, [queryClient, userId]);
+  }, [deleteSharedFiles, queryClient, userId]);
 
   if (error) throw error;
   return account;

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { EpisodeListItem } from '@/services/api/generated';
 import { applyLogWrite, type LogChange, type LogValues } from '@/services/logs/logWrites';
-import type { OutboxEntry } from '@/services/offline/OutboxTable';
+import { isRefusal, type OutboxEntry } from '@/services/offline/OutboxTable';
 
 import { useAccount } from './useAccount';
 
@@ -35,10 +35,22 @@ export function useUnsentChanges(userId: string): LogChange[] {
   }));
 }
 
-/** The ids of episodes with an unsent save. */
-export function useUnsentSaveIds(): Set<number> {
-  const saves = useOutboxEntries().filter((entry) => entry.write !== null);
-  return new Set(saves.map((entry) => entry.episode.id));
+/** Whether `entry` will create a log, which also takes its episode out of Listen later. */
+export function isUnsentNewLog(entry: OutboxEntry | undefined): boolean {
+  return (
+    entry !== undefined &&
+    entry.write !== null &&
+    !entry.episode.viewer_log &&
+    !isRefusal(entry.status)
+  );
+}
+
+export function useNewlyLoggedEpisodeIds(): Set<number> {
+  return new Set(
+    useOutboxEntries()
+      .filter(isUnsentNewLog)
+      .map((entry) => entry.episode.id),
+  );
 }
 
 export function useHasDraft(episodeId: number): boolean {

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { getHealth } from '@/services/api/generated';
+import { isServerHealthy } from '@/services/api/client';
 import { useConnectivityStore } from '@/stores/connectivityStore';
 
 const PROBE_INTERVAL_MS = 5000;
@@ -15,8 +15,7 @@ export function watchServerRecovery(onRecovered: () => void): () => void {
 
   async function probeServer() {
     if (!needsRecovery || !focusManager.isFocused() || !onlineManager.isOnline()) return;
-    const { data } = await getHealth({ timeout: PROBE_INTERVAL_MS, throwOnError: false });
-    if (!data || !needsRecovery) return;
+    if (!(await isServerHealthy()) || !needsRecovery) return;
     needsRecovery = false;
     onRecovered();
   }

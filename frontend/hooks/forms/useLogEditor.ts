@@ -45,8 +45,12 @@ export function useLogEditor(episode: EpisodeListItem) {
 
   const storeDraft = useEffectEvent((values: LogFormValues) => {
     if (isClosing) return;
-    if (hasChanges(values))
-      void drafts.saveDraft(episode.id, getChangedValues(savedValues, values));
+    // A new log's default date is stored too, because the draft may be restored on another day.
+    const draft = {
+      ...(!log && { listened_on: values.listened_on }),
+      ...getChangedValues(savedValues, values),
+    };
+    if (hasChanges(values)) void drafts.saveDraft(episode.id, draft);
     else void drafts.deleteDraft(episode.id);
   });
   useEffect(
@@ -79,7 +83,7 @@ export function useLogEditor(episode: EpisodeListItem) {
     control,
     hasLog: log !== null,
     isDraftRestored: restoredDraft !== undefined,
-    saveLog: handleSubmit((values) => submitWrite(buildLogWrite(savedValues, values))),
+    saveLog: handleSubmit((values) => submitWrite(buildLogWrite(log, values))),
     confirmDeletion,
   };
 }

@@ -31,8 +31,11 @@ export function useActivity() {
 
   const newestUnreadAt = activity.items?.find((item) => item.is_unread)?.created_at;
   useEffect(() => {
-    if (isFocused && newestUnreadAt) markRead(newestUnreadAt);
-  }, [isFocused, markRead, newestUnreadAt]);
+    if (!isFocused) return;
+    if (newestUnreadAt) markRead(newestUnreadAt);
+    // An unread entry can vanish without an event, when its actor's account is deleted.
+    else void queryClient.invalidateQueries({ queryKey: STATUS_QUERY.queryKey });
+  }, [isFocused, markRead, newestUnreadAt, queryClient]);
 
   return activity;
 }

@@ -1,4 +1,6 @@
-import { useUnsentSaveIds } from '@/hooks/account/useOutbox';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { useNewlyLoggedEpisodeIds } from '@/hooks/account/useOutbox';
 import {
   listNewEpisodes,
   listSuggestedUsers,
@@ -11,20 +13,23 @@ import { createQuery, getCatalogPollInterval, useListQuery } from './queryHelper
 /** The prefix of the discovery lists that a log changes. */
 export const DISCOVERY_KEY = ['discovery'];
 
-export const NEW_EPISODES_QUERY = createQuery(
-  [...DISCOVERY_KEY, 'new-episodes'],
-  'pinned',
-  (signal) => listNewEpisodes({ signal }),
-);
+const NEW_EPISODES_QUERY = queryOptions({
+  ...createQuery([...DISCOVERY_KEY, 'new-episodes'], 'pinned', (signal) =>
+    listNewEpisodes({ signal }),
+  ),
+  refetchInterval: ({ state }) => getCatalogPollInterval(state.data, state.error),
+});
+
+/** Keeps the list current without a screen, so that today's episode can be logged offline. */
+export function useNewEpisodesSync(enabled: boolean): void {
+  useQuery({ ...NEW_EPISODES_QUERY, enabled, notifyOnChangeProps: [] });
+}
 
 export function useNewEpisodes() {
-  const unsentSaveIds = useUnsentSaveIds();
-  const result = useListQuery({
-    ...NEW_EPISODES_QUERY,
-    refetchInterval: ({ state }) => getCatalogPollInterval(state.data, state.error),
-  });
+  const newlyLoggedIds = useNewlyLoggedEpisodeIds();
+  const result = useListQuery(NEW_EPISODES_QUERY);
   const items = result.items?.filter(
-    (episode) => !episode.viewer_log && !unsentSaveIds.has(episode.id),
+    (episode) => !episode.viewer_log && !newlyLoggedIds.has(episode.id),
   );
   return { ...result, items };
 }

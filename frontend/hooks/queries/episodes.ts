@@ -6,8 +6,10 @@ import {
   getEpisode,
   getEpisodeSummary,
   listEpisodeReviews,
+  type LogRecord,
 } from '@/services/api/generated';
 import { updateCachedObjects } from '@/services/api/queryClient';
+import { mapObjects } from '@/utils/mapObjects';
 
 import {
   createPagedQuery,
@@ -19,8 +21,10 @@ import {
 /** The detail fields are undefined while only the tapped row is known. */
 export type EpisodeData = EpisodeListItem & Partial<EpisodeDetail>;
 
+export const ALL_EPISODES_KEY = ['episode'];
+
 export function getEpisodeKey(episodeId: number): QueryKey {
-  return ['episode', episodeId];
+  return [...ALL_EPISODES_KEY, episodeId];
 }
 
 function createEpisodeQuery(episodeId: number) {
@@ -52,14 +56,30 @@ export function useEpisodeReviews(episodeId: number) {
   );
 }
 
+function isEpisode(object: object, episodeId: number): object is EpisodeListItem {
+  return 'viewer_log' in object && 'id' in object && object.id === episodeId;
+}
+
+/** `row` may predate a log from another device that another cached list already holds. */
+function findNewestViewerLog(queryClient: QueryClient, row: EpisodeListItem): LogRecord | null {
+  let newestLog = row.viewer_log;
+  for (const query of queryClient.getQueryCache().getAll()) {
+    mapObjects(query.state.data, (object) => {
+      const log = isEpisode(object, row.id) ? object.viewer_log : null;
+      if (log && log.updated_at > (newestLog?.updated_at ?? '')) newestLog = log;
+      return object;
+    });
+  }
+  return newestLog;
+}
+
 export function seedEpisode(queryClient: QueryClient, row: EpisodeListItem): void {
-  const { queryKey } = createEpisodeQuery(row.id);
-  const cached = queryClient.getQueryData(queryKey);
-  // Either copy may predate a write from another device, so the more recently updated log is kept.
-  const isCachedLogNewer =
-    (cached?.viewer_log?.updated_at ?? '') > (row.viewer_log?.updated_at ?? '');
-  const episode = isCachedLogNewer ? { ...row, ...cached } : { ...cached, ...row };
-  queryClient.setQueryData(queryKey, episode, { updatedAt: 0 });
+  const episode = { ...row, viewer_log: findNewestViewerLog(queryClient, row) };
+  queryClient.setQueryData(
+    createEpisodeQuery(row.id).queryKey,
+    (cached) => ({ ...cached, ...episode }),
+    { updatedAt: 0 },
+  );
 }
 
 export function updateCachedEpisode(
@@ -69,8 +89,7 @@ export function updateCachedEpisode(
 ): void {
   updateCachedObjects(
     queryClient,
-    (object): object is EpisodeListItem =>
-      'viewer_log' in object && 'id' in object && object.id === episodeId,
+    (object) => isEpisode(object, episodeId),
     (episode) => ({ ...episode, ...changes }),
   );
 }

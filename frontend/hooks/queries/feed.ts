@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 
 import { getFeedEntry, listFeed, type LogEntry, type LogEvent } from '@/services/api/generated';
 import { flattenPages, type Page, type PagedData, updatePageItems } from '@/services/api/pages';
+import { isRefetchable } from '@/services/api/queryClient';
 import { extendPage, findNewEntries, reconcileEntries } from '@/services/live/feedEntries';
 import { useConnectivityStore } from '@/stores/connectivityStore';
 
@@ -105,7 +106,11 @@ export async function refreshFeed(queryClient: QueryClient): Promise<void> {
 
 /** Updates the count of the "New posts" pill. */
 export function checkForNewEntries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: LATEST_PAGE_QUERY.queryKey });
+  const filters = { queryKey: LATEST_PAGE_QUERY.queryKey };
+  const refetchLatestPage = () => queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  // A running request may predate the change. Restarting it would starve the pill in a burst.
+  if (queryClient.isFetching(filters)) void refetchLatestPage().then(refetchLatestPage);
+  else void refetchLatestPage();
 }
 
 /** A reader who is past the first page keeps their position and gets the pill instead. */
@@ -120,6 +125,7 @@ export function removeFeedEntries(
 ): void {
   const filterEntries = (entries: LogEntry[]) => entries.filter((entry) => !shouldRemove(entry));
   updateShownEntries(queryClient, filterEntries);
+  void queryClient.cancelQueries({ queryKey: LATEST_PAGE_QUERY.queryKey });
   queryClient.setQueryData(
     LATEST_PAGE_QUERY.queryKey,
     (page) => page && { ...page, items: filterEntries(page.items) },
@@ -141,7 +147,7 @@ export function applyFeedEvent(queryClient: QueryClient, event: LogEvent): void 
   if (event.type === 'log.updated') void reloadShownEntry(queryClient, event.log_id);
   checkForNewEntries(queryClient);
   for (const queryKey of [getEpisodeKey(event.episode_id), getUserKey(event.user_id)]) {
-    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    void queryClient.invalidateQueries({ queryKey, predicate: isRefetchable });
   }
 }
 

@@ -12,6 +12,7 @@ import {
 import { flattenPages } from '@/services/api/pages';
 import { isRefetchable } from '@/services/api/queryClient';
 
+import { ALL_EPISODES_KEY } from './episodes';
 import { checkForNewEntries, removeFeedEntries, showFolloweeEntries } from './feed';
 import { createProfileQuery, getUserKey, isFullProfile, updateCachedUser } from './profiles';
 import { createPagedQuery, usePagedQuery } from './queryHelpers';
@@ -76,6 +77,7 @@ export function useFollow<TUser extends UserListItem>(
       if (!value) removeFeedEntries(queryClient, (entry) => entry.user_id === user.id);
       // Lists on screen keep their rows, so that a mistaken tap can be undone.
       void queryClient.invalidateQueries({ refetchType: 'none' });
+      void queryClient.invalidateQueries({ queryKey: ALL_EPISODES_KEY, predicate: isRefetchable });
       void queryClient.prefetchQuery(createProfileQuery(viewerId));
       if (value) refetchFollowLists(queryClient, viewerId, user.id);
       if (value && !isOnFeed) showFolloweeEntries(queryClient);

@@ -1,10 +1,12 @@
 import { type QueryClient, type QueryKey, useQuery } from '@tanstack/react-query';
 
 import { useUnsentChanges } from '@/hooks/account/useOutbox';
+import { getErrorKind } from '@/services/api/errors';
 import { listLogYears, listUserLogs } from '@/services/api/generated';
 import { flattenPages, type Page, type PagedData } from '@/services/api/pages';
 import {
   applyChangeToHistory,
+  filterHistory,
   getListenedYear,
   type HistoryEntry,
   type HistoryFilter,
@@ -49,13 +51,24 @@ export function useHistory(userId: string, filter: HistoryFilter): PagedResult<H
   return { ...result, items: flattenPages(changedPages) };
 }
 
+/** Offline, a filter that has no cached result is applied to the cached recent logs. */
+export function useFilteredHistory(userId: string, filter: HistoryFilter) {
+  const history = useHistory(userId, filter);
+  const recent = useHistory(userId, RECENT_FILTER);
+  if (history.items || !recent.items || getErrorKind(history.error) !== 'offline')
+    return { ...history, isPartial: false };
+  return { ...history, items: filterHistory(recent.items, filter), isPartial: recent.hasNextPage };
+}
+
+export function createLogYearsQuery(userId: string) {
+  return createQuery([...getUserKey(userId), 'years'], getUserRetention(userId), (signal) =>
+    listLogYears({ path: { user_id: userId }, signal }),
+  );
+}
+
 /** The years that have logs, newest first. */
 export function useLogYears(userId: string): number[] {
-  const { data } = useQuery(
-    createQuery([...getUserKey(userId), 'years'], getUserRetention(userId), (signal) =>
-      listLogYears({ path: { user_id: userId }, signal }),
-    ),
-  );
+  const { data } = useQuery(createLogYearsQuery(userId));
   const unsentYears = useUnsentChanges(userId).flatMap(({ log }) =>
     log ? getListenedYear(log) : [],
   );

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useOutboxEntry, useUnsentSaveIds } from '@/hooks/account/useOutbox';
+import { useNewlyLoggedEpisodeIds } from '@/hooks/account/useOutbox';
 import { useOptimisticToggle } from '@/hooks/useOptimisticToggle';
 import {
   addToListenLater,
@@ -25,23 +25,21 @@ function getToggleKey(episodeId: number): string {
 
 export function useListenLater(): PagedResult<EpisodeListItem> {
   const result = usePagedQuery(LISTEN_LATER_QUERY);
-  const unsentSaveIds = useUnsentSaveIds();
+  const newlyLoggedIds = useNewlyLoggedEpisodeIds();
   const requestedValues = useToggleStore();
   const items = result.items?.filter(
     (episode) =>
       (requestedValues[getToggleKey(episode.id)] ?? episode.is_in_listen_later) &&
-      !unsentSaveIds.has(episode.id),
+      !newlyLoggedIds.has(episode.id),
   );
   return { ...result, items };
 }
 
 export function useListenLaterToggle(episode: EpisodeListItem) {
   const queryClient = useQueryClient();
-  // The server removes an episode from the list when its log is saved.
-  const hasUnsentSave = Boolean(useOutboxEntry(episode.id)?.write);
   return useOptimisticToggle({
     key: getToggleKey(episode.id),
-    confirmedValue: episode.is_in_listen_later && !hasUnsentSave,
+    confirmedValue: episode.is_in_listen_later,
     sendValue: (value) =>
       (value ? addToListenLater : removeFromListenLater)({ path: { episode_id: episode.id } }),
     getFailureSummary: () => 'Couldn’t update Listen later',

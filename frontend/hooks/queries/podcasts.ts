@@ -8,8 +8,9 @@ import {
   listPodcastEpisodes,
   type ListPodcastEpisodesData,
   type PodcastDetail,
+  type PodcastSummary,
 } from '@/services/api/generated';
-import { getLogCountDelta } from '@/services/logs/logWrites';
+import { getLogCountDelta, type LogChange } from '@/services/logs/logWrites';
 
 import {
   createPagedQuery,
@@ -64,20 +65,35 @@ export function usePodcastEpisodes(podcastId: number, sort: EpisodeSort, searchQ
   });
 }
 
+function createSummaryQuery(podcastId: number) {
+  return createQuery([...getPodcastKey(podcastId), 'summary'], 'recent', (signal) =>
+    getPodcastSummary({ path: { podcast_id: podcastId }, signal }),
+  );
+}
+
+function applyChangeToSummary(summary: PodcastSummary, change: LogChange): PodcastSummary {
+  return { ...summary, viewer_log_count: summary.viewer_log_count + getLogCountDelta(change) };
+}
+
 /** The summary counts the server's cached episodes, so it is requested once those have loaded. */
 export function usePodcastSummary(podcastId: number, areEpisodesLoaded: boolean) {
-  const { data, refetch } = useQuery({
-    ...createQuery([...getPodcastKey(podcastId), 'summary'], 'recent', (signal) =>
-      getPodcastSummary({ path: { podcast_id: podcastId }, signal }),
-    ),
+  const { data, error, isFetching, refetch } = useQuery({
+    ...createSummaryQuery(podcastId),
     enabled: areEpisodesLoaded,
     staleTime: 0,
   });
-  const unsentLogCount = useUnsentChanges(useAccount().userId)
-    .filter((change) => change.episode.podcast_id === podcastId)
-    .reduce((count, change) => count + getLogCountDelta(change), 0);
+  const unsentChanges = useUnsentChanges(useAccount().userId).filter(
+    (change) => change.episode.podcast_id === podcastId,
+  );
   return {
-    data: data && { ...data, viewer_log_count: data.viewer_log_count + unsentLogCount },
+    data: data && unsentChanges.reduce(applyChangeToSummary, data),
+    error,
+    isFetching,
     refetch,
   };
+}
+
+export function updateCachedPodcastSummary(queryClient: QueryClient, change: LogChange): void {
+  const { queryKey } = createSummaryQuery(change.episode.podcast_id);
+  queryClient.setQueryData(queryKey, (summary) => summary && applyChangeToSummary(summary, change));
 }

@@ -1,5 +1,6 @@
 import {
   infiniteQueryOptions,
+  type QueryClient,
   type QueryKey,
   queryOptions,
   useInfiniteQuery,
@@ -7,7 +8,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { flattenPages, type Page, truncatePages } from '@/services/api/pages';
+import { exceedsRetainedPages, flattenPages, type Page } from '@/services/api/pages';
 import type { Retention } from '@/services/api/queryClient';
 import { getSession } from '@/stores/sessionStore';
 
@@ -75,6 +76,15 @@ export function createPagedQuery<TPage extends Page<Identified>>(
   });
 }
 
+/** Skips a list that is scrolled past its retained pages, which would be refetched page by page. */
+export function prefetchShortList<TPage extends Page<Identified>>(
+  queryClient: QueryClient,
+  options: ReturnType<typeof createPagedQuery<TPage>>,
+): void {
+  if (!exceedsRetainedPages(queryClient.getQueryData(options.queryKey)))
+    void queryClient.prefetchInfiniteQuery(options);
+}
+
 /** For a bounded list, which has one page. */
 export function useListQuery<TPage extends Page<unknown> & { catalog_unavailable?: boolean }>(
   options: ReturnType<typeof createQuery<TPage>>,
@@ -96,11 +106,10 @@ export function usePagedQuery<TPage extends Page<Identified>>(
   const { data, error, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
     useInfiniteQuery(options);
 
-  function refreshList() {
-    queryClient.setQueriesData({ queryKey: options.queryKey, exact: true }, (current) =>
-      truncatePages(current, 1),
-    );
-    return refetch();
+  // The loaded pages are replaced only if the request succeeds.
+  async function refreshList() {
+    await queryClient.cancelQueries({ queryKey: options.queryKey, exact: true });
+    await queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
   }
 
   return {

@@ -14,10 +14,13 @@ export function exceedsRetainedPages(data: unknown): boolean {
   return isPagedData(data) && data.pages.length > RETAINED_PAGE_COUNT;
 }
 
-/** Keeps the first `pageCount` pages of paged data, and returns any other data as it is. */
-export function truncatePages(data: unknown, pageCount = RETAINED_PAGE_COUNT): unknown {
-  if (!isPagedData(data) || data.pages.length <= pageCount) return data;
-  return { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) };
+/** Keeps the retained pages of paged data, and returns any other data as it is. */
+export function truncatePages(data: unknown): unknown {
+  if (!isPagedData(data) || !exceedsRetainedPages(data)) return data;
+  return {
+    pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
+  };
 }
 
 export function updatePageItems<TItem>(

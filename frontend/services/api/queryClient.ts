@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { mapObjects } from '@/utils/mapObjects';
 
@@ -30,6 +30,12 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      // The data of a deleted or hidden user must not stay readable from the cache.
+      onError(error, query) {
+        if (getErrorKind(error) === 'notFound') query.setState({ data: undefined });
+      },
+    }),
     defaultOptions: {
       queries: {
         // A request that fails offline shows an error state. A paused one would load forever.
@@ -46,7 +52,7 @@ export function createQueryClient(): QueryClient {
     },
   });
   queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (type === 'observerRemoved' && query.getObserversCount() === 0 && !isRefetchable(query)) {
+    if (type === 'observerRemoved' && !isRefetchable(query)) {
       query.setState({ data: truncatePages(query.state.data) });
     }
   });

@@ -1,10 +1,11 @@
-import type { EpisodeListItem } from '@/services/api/generated';
+import type { EpisodeListItem, LogEntry } from '@/services/api/generated';
 import type { Page } from '@/services/api/pages';
 import { normalizeSearchText } from '@/utils/text';
 
 import type { LogChange, LogValues } from './logWrites';
 
-export type HistoryEntry = LogValues & { episode: EpisodeListItem };
+/** A log from the server, or one that the viewer has just saved. */
+export type HistoryEntry = LogEntry | (LogValues & { episode: EpisodeListItem });
 export type HistorySort = 'date' | 'rating';
 export type HistoryFilter = { sort: HistorySort; year?: number; favorite?: true; q?: string };
 
@@ -26,6 +27,12 @@ function isSortedBefore(first: LogValues, second: LogValues, sort: HistorySort):
   if (first.listened_on !== second.listened_on) return first.listened_on > second.listened_on;
   if (first.created_at !== second.created_at) return first.created_at > second.created_at;
   return first.id > second.id;
+}
+
+export function filterHistory(entries: HistoryEntry[], filter: HistoryFilter): HistoryEntry[] {
+  return entries
+    .filter((entry) => matchesFilter(entry, filter))
+    .sort((first, second) => (isSortedBefore(first, second, filter.sort) ? -1 : 1));
 }
 
 /** Moves the changed log to its sorted position, unless that lies beyond the loaded pages. */

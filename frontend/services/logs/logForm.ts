@@ -4,7 +4,7 @@ import type { LogWrite } from '@/services/api/generated';
 import { MAX_RATING, MAX_REVIEW_LENGTH, MIN_RATING, RATING_STEP } from '@/services/api/limits';
 import { countCodePoints } from '@/utils/text';
 
-import type { LogValues } from './logWrites';
+import { EMPTY_FIELDS, LOG_FIELDS, type LogValues } from './logWrites';
 
 export const logFormSchema = z.object({
   listened_on: z.iso.date(),
@@ -46,13 +46,13 @@ export function getChangedValues(
   );
 }
 
-/** Includes only the changed fields, so that the write keeps what another device stored. */
-export function buildLogWrite(savedValues: LogFormValues, values: LogFormValues): LogWrite {
-  const { review, ...otherChanges } = getChangedValues(savedValues, values);
-  const write: LogWrite = { ...otherChanges, listened_on: values.listened_on };
-  if (review !== undefined) write.review = review.trim() || null;
-  // Whitespace typed into an empty review is no change.
-  if (write.review === null && savedValues.review === '') delete write.review;
-  if (write.review === null) write.spoiler = false;
-  return write;
+/** Names the fields that the user left alone, so the write keeps what another device stored there. */
+export function buildLogWrite(log: LogValues | null, values: LogFormValues): LogWrite {
+  const review = values.review.trim() || null;
+  const write = { ...values, review, spoiler: values.spoiler && review !== null };
+  const shownLog = log ?? { ...EMPTY_FIELDS, listened_on: null };
+  return {
+    ...write,
+    unchanged_fields: LOG_FIELDS.filter((field) => write[field] === shownLog[field]),
+  };
 }

@@ -17,7 +17,7 @@ export class Outbox {
 
   private readonly storageQueue = new TaskQueue();
   private readonly flushQueue = new TaskQueue();
-  /** By episode id. Requests for one episode never overlap, so they reach the server in order. */
+  /** By episode id. A request starts once the previous one for its episode has ended. */
   private readonly requestQueues = new Map<number, TaskQueue>();
   private queuedFlush: Promise<void> | null = null;
   private retryTimer?: ReturnType<typeof setTimeout>;

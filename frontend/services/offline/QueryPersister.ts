@@ -51,10 +51,17 @@ export class QueryPersister {
     clearTimeout(this.writeTimer);
     this.writeTimer = undefined;
     const rows = [...this.changedQueries].flatMap((query) => this.buildChangedRow(query) ?? []);
+    const clearedQueries = [...this.changedQueries].filter(
+      (query) => query.state.data === undefined && query.state.dataUpdateCount > 0,
+    );
     this.changedQueries.clear();
-    if (rows.length === 0) return;
+    if (rows.length === 0 && clearedQueries.length === 0) return;
     try {
-      await Promise.all([...rows.map((row) => this.writeRow(row)), this.evictOldestRows()]);
+      await Promise.all([
+        ...rows.map((row) => this.writeRow(row)),
+        ...clearedQueries.map((query) => this.deleteRow(query.queryHash)),
+        this.evictOldestRows(),
+      ]);
     } catch (error) {
       console.warn('Writing the query cache failed.', error);
     }
@@ -91,6 +98,11 @@ export class QueryPersister {
       row.data_json,
       Date.now(),
     );
+  }
+
+  private async deleteRow(queryHash: string): Promise<void> {
+    this.storedQueries.delete(queryHash);
+    await this.database.runStatement('DELETE FROM queries WHERE query_hash = ?', queryHash);
   }
 
   private async evictOldestRows(): Promise<void> {

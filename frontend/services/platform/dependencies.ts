@@ -8,11 +8,11 @@ import type { ColorScheme } from '@/theme/theme';
 
 import { DatePicker, type DatePickerProps } from './DatePicker';
 import { confirmAction } from './dialogs';
-import { pickFile, shareFile } from './files';
+import { deleteSharedFiles, pickFile, shareFile } from './files';
 import { secureStore } from './secureStore';
 import { openWebSocket } from './webSocket';
 
-/** What the app takes from its surroundings. An entry point may provide other implementations. */
+/** What the app takes from the platform. An entry point may provide other implementations. */
 export type Dependencies = {
   apiUrl: string;
   secureStore: SecureStore;
@@ -22,6 +22,7 @@ export type Dependencies = {
   openWebSocket: typeof openWebSocket;
   pickFile: typeof pickFile;
   shareFile: typeof shareFile;
+  deleteSharedFiles: typeof deleteSharedFiles;
   shareText: (message: string) => Promise<unknown>;
   /** Sets the scheme of native views, such as alerts. Null follows the system. */
   setNativeColorScheme: (scheme: ColorScheme | null) => void;
@@ -36,6 +37,7 @@ export const nativeDependencies: Dependencies = {
   openWebSocket,
   pickFile,
   shareFile,
+  deleteSharedFiles,
   shareText: (message) => Share.share({ message }),
   setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme ?? 'unspecified'),
 };

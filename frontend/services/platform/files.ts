@@ -1,14 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 export type SharedFile = { name: string; mimeType: string; content: ArrayBuffer };
 
+const SHARED_DIRECTORY_NAME = 'exports';
+
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, name);
+  file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(content));
   await shareAsync(file.uri, { mimeType });
+}
+
+/** A shared file outlives its share sheet, because the receiving app may read it later. */
+export function deleteSharedFiles(): void {
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
 }
 
 type FormFile = Blob | { uri: string; name: string; type: string };

@@ -2,6 +2,7 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 
 import { configureApiClient } from '@/services/api/client';
 import { listFeed } from '@/services/api/generated';
+import { client } from '@/services/api/generated/client.gen';
 
 import { buildHttpError, NETWORK_ERROR, TIMEOUT_ERROR } from '../builders';
 
@@ -19,10 +20,12 @@ beforeEach(() => {
   });
 });
 
-function sendFailingRequest({ message, code, response }: AxiosError) {
-  const adapter: AxiosAdapter = (config) =>
-    Promise.reject(new AxiosError(message, code, config, null, response));
-  return listFeed({ adapter, throwOnError: false });
+function createFailingAdapter({ message, code, response }: AxiosError): AxiosAdapter {
+  return (config) => Promise.reject(new AxiosError(message, code, config, null, response));
+}
+
+function sendFailingRequest(error: AxiosError) {
+  return listFeed({ adapter: createFailingAdapter(error), throwOnError: false });
 }
 
 it('sends the session token as a Bearer header', async () => {
@@ -52,7 +55,16 @@ it('reports the server as reachable after an error response', async () => {
   expect(onReachabilityChange).toHaveBeenLastCalledWith(true);
 });
 
-it('leaves reachability unchanged after a timeout', async () => {
+it('reports the server as unreachable when the health route times out too', async () => {
+  client.setConfig({ adapter: createFailingAdapter(TIMEOUT_ERROR) });
+  const reachability = new Promise((resolve) => onReachabilityChange.mockImplementation(resolve));
   await sendFailingRequest(TIMEOUT_ERROR);
-  expect(onReachabilityChange).not.toHaveBeenCalled();
+  expect(await reachability).toBe(false);
+});
+
+it('reports the server as reachable when the health route answers after a timeout', async () => {
+  client.setConfig({ adapter: jest.fn().mockResolvedValue({ status: 200, data: {} }) });
+  const reachability = new Promise((resolve) => onReachabilityChange.mockImplementation(resolve));
+  await sendFailingRequest(TIMEOUT_ERROR);
+  expect(await reachability).toBe(true);
 });

@@ -1,14 +1,14 @@
-import { flattenPages, truncatePages } from '@/services/api/pages';
+import { flattenPages, RETAINED_PAGE_COUNT, truncatePages } from '@/services/api/pages';
 
 import { buildPagedData } from '../builders';
 
 it('truncates pages together with their cursors', () => {
-  expect(truncatePages(buildPagedData(5), 2)).toEqual(buildPagedData(2));
+  expect(truncatePages(buildPagedData(5))).toEqual(buildPagedData(RETAINED_PAGE_COUNT));
 });
 
 it('does not truncate data without pages', () => {
   const data = { items: [1, 2, 3] };
-  expect(truncatePages(data, 1)).toBe(data);
+  expect(truncatePages(data)).toBe(data);
 });
 
 it('lists an item that is on two pages once', () => {

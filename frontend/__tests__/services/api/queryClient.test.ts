@@ -91,3 +91,10 @@ describe('updateCachedObjects', () => {
     expect(queryClient.getQueryData(queryKey)).toEqual(RATED_DATA);
   });
 });
+
+it('drops the data of a query that the server no longer finds', async () => {
+  queryClient.setQueryData(queryKey, RATED_DATA, { updatedAt: 0 });
+  observeQuery(() => Promise.reject(buildHttpError(404, 'not_found')));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
+});

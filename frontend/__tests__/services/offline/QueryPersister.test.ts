@@ -115,3 +115,13 @@ describe('bounds', () => {
     expect(runStatement).not.toHaveBeenCalled();
   });
 });
+
+it('deletes the row of a query whose data was dropped', async () => {
+  await storeQuery('profile', 'recent', ['entry']);
+  cache.queryClient
+    .getQueryCache()
+    .find({ queryKey: ['profile'] })
+    ?.setState({ data: undefined });
+  await cache.persister.writeChanges();
+  expect(await listRestoredNames()).toEqual([]);
+});

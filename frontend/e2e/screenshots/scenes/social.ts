@@ -4,6 +4,7 @@ import { blockUser, followUser } from '@/services/api/generated';
 
 import { logEpisode, takeUnratedEpisode } from '../../support/catalog';
 import { getButton, getHeading, selectTab } from '../../support/locators';
+import { postLog } from '../../support/social';
 import { EXTREME_CONTENT } from '../content';
 import { scrollToElement, waitUntilLoaded } from '../rendering';
 import { failRequests, overrideFields, stallRequests } from '../responses';
@@ -58,6 +59,12 @@ export const SOCIAL_SCENES: Scenes = {
 
   'stats-filled': (context) => openProfileTab(context, 'Stats'),
   'stats-empty': async (context) => openProfileTab(await replaceUsers(context), 'Stats'),
+  async 'stats-one-log'(context) {
+    const newContext = await replaceUsers(context);
+    await postLog(newContext.viewer, { rating: 8 });
+    await openProfileTab(newContext, 'Stats');
+    await scrollToElement(context.page.getByRole('region', { name: 'Logs per month' }));
+  },
   async 'stats-scrolled'(context) {
     await openProfileTab(context, 'Stats');
     await scrollToElement(context.page.getByRole('region', { name: 'Your ratings' }));
