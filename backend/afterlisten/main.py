@@ -9,7 +9,7 @@ from afterlisten.routes import ROUTERS
 from afterlisten.routes.error_handlers import ERROR_RESPONSES, add_error_handlers
 from afterlisten.routes.limit_middleware import LimitMiddleware
 from afterlisten.routes.rate_limits import RateLimiters
-from afterlisten.server import tune_garbage_collector
+from afterlisten.server import prepare_worker
 from afterlisten.settings import Settings
 
 
@@ -50,5 +50,5 @@ def create_app(settings: Settings, transports: Transports) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     app = create_app(Settings(), Transports())
-    tune_garbage_collector()
+    prepare_worker(app)
     return app

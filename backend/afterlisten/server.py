@@ -3,6 +3,7 @@
 import gc
 
 import uvicorn
+from fastapi import FastAPI
 from starlette.types import ASGIApp
 
 from afterlisten.logging_config import LOGGING_CONFIG
@@ -14,14 +15,21 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 # With uvicorn's 5 seconds, an overloaded host kills each new worker before it has started.
 WORKER_HEALTH_TIMEOUT_SECONDS = 30
-GC_ALLOCATION_THRESHOLD = 50_000
+# Small collections of the two young generations, and rare ones of the old, which holds the sockets.
+GC_THRESHOLDS = (20_000, 1, 100)
 
 
 def tune_garbage_collector() -> None:
     """Call once per worker, after start-up. A full collection delays every socket's events."""
     gc.collect()
     gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
+
+
+def prepare_worker(app: FastAPI) -> None:
+    # FastAPI builds its routes on first use, which would block the event loop in a request.
+    app.openapi()
+    tune_garbage_collector()
 
 
 def run_server(app: ASGIApp | str, settings: ServerSettings) -> None:
