@@ -10,6 +10,7 @@ from afterlisten.db.database import Database, UserTransaction
 from afterlisten.db.models.imports import HistoryImport, UploadedRow
 from afterlisten.db.models.logs import Log
 from afterlisten.schemas.imports import UndoResult
+from afterlisten.services.activity import publish_activity_change
 from afterlisten.services.imports.queries import lock_import
 
 logger = logging.getLogger(__name__)
@@ -27,11 +28,12 @@ DELETE_UNEDITED_LOGS = delete(Log).where(
 
 
 async def undo_import(transaction: UserTransaction, import_id: UUID) -> UndoResult:
-    """Delete the import and its unedited logs. These are in no feed, so no event is published."""
+    """Delete the import and its unedited logs. These are in no feed, but may have likes."""
     await lock_import(transaction, import_id)
     log_ids = (await transaction.execute(SELECT_LOG_IDS, import_id=import_id)).scalars().all()
     removed_count = (await transaction.execute(DELETE_UNEDITED_LOGS, log_ids=log_ids)).rowcount
     await transaction.execute(delete(HistoryImport).where(HistoryImport.id == import_id))
+    await publish_activity_change(transaction, transaction.user_id)
     return UndoResult(removed_count=removed_count, kept_count=len(log_ids) - removed_count)
 
 
