@@ -23,7 +23,7 @@ test('a like shows as unread activity to its author', async ({
   const authorPage = await openDevice();
   await launchApp(authorPage, friend);
   await getButton(authorPage, 'Activity, unread').click();
-  await expect(getRow(authorPage, `${user.handle} started following you`)).toBeVisible();
+  await expect(getButton(authorPage, `${user.handle} started following you, new`)).toBeVisible();
   await getButton(authorPage, 'Back').click();
   await expect(getButton(authorPage, 'Activity')).toBeVisible();
   await launchApp(page, user);
@@ -33,7 +33,7 @@ test('a like shows as unread activity to its author', async ({
   await expect(getButton(page, 'Unlike, 1 like')).toBeVisible();
   await getButton(authorPage, 'Activity, unread').click();
   await expect(
-    getRow(authorPage, `${user.handle} liked your review of ${episode.title}`),
+    getButton(authorPage, `${user.handle} liked your review of “${episode.title}”, new`),
   ).toBeVisible();
 });
 

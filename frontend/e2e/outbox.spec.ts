@@ -28,7 +28,7 @@ const REVIEW = 'Typed somewhere over the Atlantic.';
 /** Gives the next write an invalid rating, so that the server refuses it with 422. */
 async function refuseNextWrite(page: Page) {
   await page.route(
-    /\/logs\/\d+$/,
+    /\/logs\/\d+\?/,
     (route) => route.continue({ postData: { ...route.request().postDataJSON(), rating: 11 } }),
     { times: 1 },
   );

@@ -33,7 +33,8 @@ export async function startDevServer(...extraArguments: string[]) {
     },
   );
   createInterface(serverProcess.stderr).on('line', (line) => {
-    if (!line.includes('INFO')) console.error(`Server: ${line}`);
+    // Tests cause catalog outages, which the server logs as warnings.
+if (!/INFO|WARNING.*Podcast Index/.test(line)) console.error(`Server: ${line}`);
   });
   const exit = once(serverProcess, 'exit');
   // Also stops the server after a start-up timeout, when no fixture teardown runs.
