@@ -34,6 +34,12 @@ class NotFoundError(ApiError):
     code = "not_found"
 
 
+class UnknownIdError(NotFoundError):
+    def __init__(self, entity_name: str, entity_id: object) -> None:
+        field = f"{entity_name}_id"
+        super().__init__(f"No {entity_name} has {field} {entity_id}.", field=field)
+
+
 class ConflictError(ApiError):
     status_code = 409
     code = "conflict"

@@ -30,6 +30,7 @@ def iterate_causes(error: BaseException | None) -> Iterator[BaseException]:
 
 
 class RedactingFormatter(logging.Formatter):
+    # logging.Formatter defines this method's name.
     def formatException(self, exc_info: tuple[Any, BaseException | None, Any]) -> str:  # noqa: N802
         return "\nCaused by ".join(
             f"{describe_error(error)}\n{''.join(traceback.format_tb(error.__traceback__))}".rstrip()

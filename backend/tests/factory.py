@@ -9,6 +9,7 @@ from sqlalchemy import insert
 
 from afterlisten.db.models.accounts import Account, DeviceSession, Profile
 from afterlisten.db.models.catalog import Episode, Podcast
+from afterlisten.db.models.community import Report
 from afterlisten.db.models.logs import Log
 from afterlisten.db.models.social import Block, Follow
 from afterlisten.services.sessions import SessionClaims, encode_session_token
@@ -82,3 +83,9 @@ class Factory:
 
     async def create_block(self, blocker, blocked):
         return await self.insert_row(Block, blocker_id=blocker.id, blocked_id=blocked.id)
+
+    async def create_report(self, reporter, user, **values):
+        defaults = {"reason": "spam", "reported_text": "Buy coins"}
+        return await self.insert_row(
+            Report, reporter_id=reporter.id, user_id=user.id, **defaults | values
+        )

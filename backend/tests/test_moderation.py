@@ -4,7 +4,6 @@ import sys
 import pytest
 
 from afterlisten import moderation
-from afterlisten.db.models.community import Report
 from tests.pagination import fetch_all_items
 
 UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
@@ -28,16 +27,9 @@ async def author(factory):
     return await factory.create_user(handle="author")
 
 
-async def create_report(factory, reporter, user, **values):
-    defaults = {"reason": "spam", "reported_text": "Buy coins"}
-    return await factory.insert_row(
-        Report, reporter_id=reporter.id, user_id=user.id, **defaults | values
-    )
-
-
 async def test_list_prints_the_report_and_its_ids(run_tool, factory, viewer, author):
     log = await factory.create_log(author, review="Buy coins")
-    report = await create_report(factory, viewer, author, log_id=log.id, details="Déjà vu")
+    report = await factory.create_report(viewer, author, log_id=log.id, details="Déjà vu")
 
     assert (await run_tool("list")).splitlines() == [
         f"report_id  {report.id}",
@@ -53,13 +45,13 @@ async def test_list_prints_the_report_and_its_ids(run_tool, factory, viewer, aut
 
 @pytest.mark.parametrize("column", ["reported_text", "details"])
 async def test_list_escapes_control_characters(run_tool, factory, viewer, author, column):
-    await create_report(factory, viewer, author, **{column: "a\x1b[2J\r\n\x9b\u202eb"})
+    await factory.create_report(viewer, author, **{column: "a\x1b[2J\r\n\x9b\u202eb"})
 
     assert r"a\x1b[2J\r\n\x9b\u202eb" in await run_tool("list")
 
 
 async def test_dismissed_report_is_not_listed(run_tool, factory, viewer, author):
-    report = await create_report(factory, viewer, author)
+    report = await factory.create_report(viewer, author)
 
     await run_tool("dismiss", report.id)
 

@@ -105,6 +105,7 @@ class GoogleClient:
     async def verify_id_token(self, id_token: str) -> str:
         """Return the token's subject, which is the permanent id of a Google account."""
         try:
+            # google-auth's jwt functions have no type annotations.
             header = jwt.decode_header(id_token)  # type: ignore[no-untyped-call]
             key_id = IdTokenHeader.model_validate(header).kid
             claims = jwt.decode(  # type: ignore[no-untyped-call]

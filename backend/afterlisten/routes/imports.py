@@ -27,7 +27,7 @@ from afterlisten.schemas.imports import (
 from afterlisten.services.imports import previews, processing, queries, removal
 from afterlisten.services.sessions import begin_session_transaction
 
-# Bounds the memory of concurrent uploads. Others wait their turn on disk.
+# Bounds the memory of concurrent uploads. Other uploads stay queued on disk.
 PARSER_THREAD_COUNT = 2
 
 

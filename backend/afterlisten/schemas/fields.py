@@ -8,6 +8,7 @@ from pydantic import AfterValidator, BeforeValidator, Field
 
 MAX_INT4 = 2**31 - 1
 MAX_INT8 = 2**63 - 1
+MAX_QUERY_LENGTH = 200
 
 # PostgreSQL text cannot hold NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
@@ -47,5 +48,8 @@ Rating = Annotated[float, Field(strict=True, ge=1, le=10, multiple_of=0.5, allow
 # Every average in the API is rounded by this type, so queries return exact values.
 AverageRating = Annotated[float, BeforeValidator(round_half_up)]
 SearchQuery = Annotated[
-    str, Field(min_length=1, max_length=200), TRIMMED, AfterValidator(reject_invalid_utf8)
+    str,
+    Field(min_length=1, max_length=MAX_QUERY_LENGTH),
+    TRIMMED,
+    AfterValidator(reject_invalid_utf8),
 ]

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, StrictBool
 from afterlisten.schemas.common import RequestBody, ResponseBody
 from afterlisten.schemas.fields import TRIMMED_OR_NULL, Rating
 
+MAX_REVIEW_LENGTH = 500
 MIN_LISTENED_ON = date(2000, 1, 1)
 # listened_on is the user's calendar date, so "today" is the latest date in any time zone.
 EASTERNMOST_TIME_ZONE = timezone(timedelta(hours=14))
@@ -24,7 +25,7 @@ ListenedOn = Annotated[
     Field(json_schema_extra={"formatMinimum": MIN_LISTENED_ON.isoformat()}),
     AfterValidator(validate_listened_on),
 ]
-Review = Annotated[Annotated[str, Field(max_length=500)] | None, TRIMMED_OR_NULL]
+Review = Annotated[Annotated[str, Field(max_length=MAX_REVIEW_LENGTH)] | None, TRIMMED_OR_NULL]
 LogField = Literal["listened_on", "rating", "review", "favorite", "spoiler"]
 
 

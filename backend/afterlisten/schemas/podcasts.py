@@ -12,7 +12,6 @@ class PodcastListItem(ResponseBody):
 
 class PodcastDetail(PodcastListItem):
     description: str | None
-    itunes_id: int | None
     catalog_unavailable: CatalogUnavailable
     is_refreshing: IsRefreshing
 

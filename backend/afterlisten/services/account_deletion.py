@@ -3,10 +3,10 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from afterlisten.db.locks import acquire_transaction_lock
 from afterlisten.db.models.accounts import Account
 from afterlisten.db.models.social import Follow
 from afterlisten.schemas.live import ResyncEvent
-from afterlisten.services.interactions import acquire_transaction_lock
 from afterlisten.services.notifications import (
     MAX_RECIPIENT_COUNT,
     SignOutNotification,

@@ -6,11 +6,11 @@ from sqlalchemy.dialects.postgresql import insert
 from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID
 from afterlisten.db.models.social import Block
+from afterlisten.errors import UnknownIdError
 from afterlisten.schemas.common import Page
 from afterlisten.schemas.live import ResyncEvent
 from afterlisten.schemas.users import UserSummary
 from afterlisten.services.interactions import (
-    build_unknown_user_error,
     convert_integrity_error,
     lock_user_pair,
     require_other_user,
@@ -48,7 +48,7 @@ async def block_user(transaction: UserTransaction, user_id: UUID) -> None:
     """Block `user_id`, even if that user blocks the viewer and could later undo it."""
     require_other_user(transaction, user_id)
     await lock_user_pair(transaction, user_id)
-    with convert_integrity_error(build_unknown_user_error(user_id)):
+    with convert_integrity_error(UnknownIdError("user", user_id)):
         result = await transaction.execute(
             insert(Block)
             .values(blocker_id=VIEWER_ID, blocked_id=user_id)

@@ -8,11 +8,11 @@ from sqlalchemy.orm import InstrumentedAttribute
 from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID, is_visible_to_viewer
 from afterlisten.db.models.social import Follow
+from afterlisten.errors import UnknownIdError
 from afterlisten.schemas.common import Page
 from afterlisten.schemas.users import UserListItem
 from afterlisten.services.activity import publish_activity_change
 from afterlisten.services.interactions import (
-    build_unknown_user_error,
     convert_integrity_error,
     lock_user_pair,
     require_other_user,
@@ -74,7 +74,7 @@ async def follow_user(transaction: UserTransaction, user_id: UUID) -> None:
     require_other_user(transaction, user_id)
     await lock_user_pair(transaction, user_id)
     await require_visible_user(transaction, user_id)
-    with convert_integrity_error(build_unknown_user_error(user_id)):
+    with convert_integrity_error(UnknownIdError("user", user_id)):
         result = await transaction.execute(INSERT_FOLLOW, user_id=user_id)
     if result.first() is not None:
         await publish_activity_change(transaction, user_id)

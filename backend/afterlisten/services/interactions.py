@@ -4,27 +4,16 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from afterlisten.db.database import UserTransaction
+from afterlisten.db.locks import acquire_transaction_lock
 from afterlisten.errors import InvalidInputError, NotFoundError
-
-ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
-
-
-def build_unknown_user_error(user_id: UUID) -> NotFoundError:
-    return NotFoundError(f"No user has user_id {user_id}.", field="user_id")
 
 
 def require_other_user(transaction: UserTransaction, user_id: UUID) -> None:
     if user_id == transaction.user_id:
         raise InvalidInputError("user_id: must not be the viewer's id", field="user_id")
-
-
-async def acquire_transaction_lock(connection: AsyncConnection, key: str) -> None:
-    await connection.execute(ACQUIRE_LOCK, {"key": key})
 
 
 async def lock_user_pair(transaction: UserTransaction, user_id: UUID) -> None:

@@ -7,7 +7,7 @@ from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID, is_visible_to_viewer
 from afterlisten.db.models.logs import Log
 from afterlisten.db.models.social import Like
-from afterlisten.errors import InvalidInputError, NotFoundError
+from afterlisten.errors import InvalidInputError, NotFoundError, UnknownIdError
 from afterlisten.services.activity import publish_activity_change
 from afterlisten.services.interactions import convert_integrity_error, lock_user_pair
 
@@ -32,7 +32,7 @@ DELETE_LIKE = (
 
 
 def build_unknown_log_error(log_id: UUID) -> NotFoundError:
-    return NotFoundError(f"No log has log_id {log_id}.", field="log_id")
+    return UnknownIdError("log", log_id)
 
 
 async def require_likeable_log(transaction: UserTransaction, log_id: UUID) -> UUID:

@@ -6,7 +6,7 @@ from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID
 from afterlisten.db.models.catalog import Episode
 from afterlisten.db.models.logs import ListenLaterItem
-from afterlisten.errors import NotFoundError
+from afterlisten.errors import UnknownIdError
 from afterlisten.schemas.common import Page
 from afterlisten.schemas.episodes import EpisodeListItem
 from afterlisten.schemas.fields import MAX_INT8, EpisodeId
@@ -52,7 +52,7 @@ async def list_episodes(transaction: UserTransaction, cursor: str | None) -> Pag
 async def add_episode(transaction: UserTransaction, episode_id: int) -> None:
     result = await transaction.execute(select(Episode.id).where(Episode.id == episode_id))
     if result.first() is None:
-        raise NotFoundError(f"No episode has episode_id {episode_id}.", field="episode_id")
+        raise UnknownIdError("episode", episode_id)
     await transaction.execute(
         insert(ListenLaterItem)
         .values(user_id=transaction.user_id, episode_id=episode_id)

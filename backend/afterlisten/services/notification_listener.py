@@ -9,6 +9,7 @@ import asyncpg
 from pydantic import TypeAdapter, ValidationError
 
 from afterlisten.db.database import Database
+from afterlisten.logging_config import describe_error
 from afterlisten.schemas.live import ResyncEvent
 from afterlisten.services.notifications import (
     CHANNEL,
@@ -97,7 +98,9 @@ class NotificationListener:
                 await self._listen_until_disconnected()
             except Exception as error:
                 # Any uncaught error would end live events on this worker until its restart.
-                logger.warning("LISTEN %s failed and will reconnect: %r", CHANNEL, error)
+                logger.warning(
+                    "LISTEN %s failed and will reconnect: %s", CHANNEL, describe_error(error)
+                )
             self._first_attempt_finished.set()
             await asyncio.sleep(self._reconnect_delay * random.uniform(0.5, 1))
             self._reconnect_delay = min(self._reconnect_delay * 2, MAX_RECONNECT_DELAY_SECONDS)

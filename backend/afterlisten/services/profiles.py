@@ -8,9 +8,8 @@ from afterlisten.db.functions import VIEWER_ID, is_visible_to_viewer
 from afterlisten.db.models.accounts import Profile
 from afterlisten.db.models.logs import Log
 from afterlisten.db.models.social import Block, Follow
-from afterlisten.errors import ConflictError
+from afterlisten.errors import ConflictError, UnknownIdError
 from afterlisten.schemas.users import ProfileCreate, ProfileUpdate, UserProfile
-from afterlisten.services.interactions import build_unknown_user_error
 from afterlisten.services.projections import is_following
 
 IS_BLOCKED = exists().where(Block.blocker_id == VIEWER_ID, Block.blocked_id == Profile.id)
@@ -52,7 +51,7 @@ async def get_profile(transaction: UserTransaction, user_id: UUID) -> UserProfil
     result = await transaction.execute(SELECT_PROFILE, user_id=user_id)
     row = result.mappings().first()
     if row is None:
-        raise build_unknown_user_error(user_id)
+        raise UnknownIdError("user", user_id)
     return UserProfile.model_validate(row)
 
 

@@ -126,12 +126,11 @@ def get_authored_log_fields(log: type[Log]) -> dict[str, Expression]:
     }
 
 
-def select_log_entry(log_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
+def select_log_entry(log_id: Expression) -> ColumnElement[Any]:
     log = aliased(Log)
     entry = build_json_object(
         **get_authored_log_fields(log),
         episode=select_episode_list_item(log.episode_id),
-        **extra_fields,
     )
     return select(entry).where(log.id == log_id).correlate_except(log).scalar_subquery()
 

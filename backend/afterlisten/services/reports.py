@@ -7,10 +7,9 @@ from afterlisten.db.database import UserTransaction
 from afterlisten.db.models.accounts import Profile
 from afterlisten.db.models.community import UNIQUE_REPORT_INDEX, Report
 from afterlisten.db.models.logs import Log
-from afterlisten.errors import NotFoundError
+from afterlisten.errors import NotFoundError, UnknownIdError
 from afterlisten.schemas.reports import ReportCreate
 from afterlisten.services.interactions import (
-    build_unknown_user_error,
     convert_integrity_error,
     require_other_user,
 )
@@ -24,7 +23,7 @@ async def get_reported_text(transaction: UserTransaction, report: ReportCreate) 
             )
         )
         if profile_text is None:
-            raise build_unknown_user_error(report.user_id)
+            raise UnknownIdError("user", report.user_id)
         return profile_text
     review = await transaction.connection.scalar(
         select(Log.review).where(Log.id == report.log_id, Log.user_id == report.user_id)
@@ -39,7 +38,7 @@ async def get_reported_text(transaction: UserTransaction, report: ReportCreate) 
 async def create_report(transaction: UserTransaction, report: ReportCreate) -> None:
     require_other_user(transaction, report.user_id)
     reported_text = await get_reported_text(transaction, report)
-    with convert_integrity_error(build_unknown_user_error(report.user_id)):
+    with convert_integrity_error(UnknownIdError("user", report.user_id)):
         await transaction.execute(
             insert(Report)
             .values(reporter_id=transaction.user_id, reported_text=reported_text)

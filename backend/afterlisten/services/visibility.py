@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, select
 from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import is_visible_to_viewer
 from afterlisten.db.models.accounts import Profile
-from afterlisten.services.interactions import build_unknown_user_error
+from afterlisten.errors import UnknownIdError
 
 SELECT_VISIBLE_USER = select(Profile.id).where(
     Profile.id == bindparam("user_id"), is_visible_to_viewer(Profile.id)
@@ -18,4 +18,4 @@ async def require_visible_user(transaction: UserTransaction, user_id: UUID) -> N
         return
     result = await transaction.execute(SELECT_VISIBLE_USER, user_id=user_id)
     if result.first() is None:
-        raise build_unknown_user_error(user_id)
+        raise UnknownIdError("user", user_id)

@@ -6,7 +6,7 @@ from io import StringIO
 import pytest
 
 from afterlisten.db.models import Base
-from afterlisten.db.models.community import ActivityReadMarker, Report
+from afterlisten.db.models.community import ActivityReadMarker
 from afterlisten.db.models.logs import ListenLaterItem, LogWriteSequence
 from afterlisten.db.models.social import Like
 from afterlisten.services import exports
@@ -42,20 +42,14 @@ async def fetch_csv_rows(importer):
     return list(csv.DictReader(StringIO(text, newline="")))
 
 
-async def create_report(factory, reporter, user):
-    await factory.insert_row(
-        Report, reporter_id=reporter.id, user_id=user.id, reason="spam", reported_text="Buy now"
-    )
-
-
 @pytest.fixture
 async def account_data(importer, factory, viewer):
     """Gives the viewer rows in every table, and three where the table allows it."""
     await factory.insert_row(ActivityReadMarker, user_id=viewer.id, read_until=datetime.now(UTC))
     created_at = datetime(2026, 1, 1, tzinfo=UTC)
     for _ in range(3):
-        friend = await factory.create_user()
-        for author, reader in [(viewer, friend), (friend, viewer)]:
+        other_user = await factory.create_user()
+        for author, reader in [(viewer, other_user), (other_user, viewer)]:
             log = await factory.create_log(author, review="Great", created_at=created_at)
             await factory.create_follow(reader, author, created_at=created_at)
             await factory.insert_row(Like, user_id=reader.id, log_id=log.id)
@@ -67,7 +61,7 @@ async def account_data(importer, factory, viewer):
             )
             await factory.insert_row(ListenLaterItem, user_id=reader.id, episode_id=log.episode_id)
         await factory.create_block(viewer, await factory.create_user())
-        await create_report(factory, viewer, friend)
+        await factory.create_report(viewer, other_user)
         await importer.create_preview(build_csv("A,Pilot,2024-01-05", "B,Pilot,2024-01-05"))
 
 
@@ -133,7 +127,7 @@ async def test_json_has_no_rows_of_other_users(client, factory, account_data):
 async def test_json_does_not_reveal_who_blocked_or_reported_the_viewer(importer, factory, viewer):
     other_user = await factory.create_user()
     await factory.create_block(other_user, viewer)
-    await create_report(factory, other_user, viewer)
+    await factory.create_report(other_user, viewer)
 
     assert str(other_user.id) not in (await importer.export_data("json")).text
 

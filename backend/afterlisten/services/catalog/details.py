@@ -24,7 +24,6 @@ SELECT_PODCAST = select(
     Podcast.author,
     Podcast.image_url,
     Podcast.description,
-    Podcast.itunes_id,
 ).where(Podcast.id == bindparam("podcast_id"))
 
 SELECT_EPISODE = (

@@ -10,7 +10,7 @@ from sqlalchemy import Executable, bindparam, func, select, true, tuple_
 
 from afterlisten.db.database import Database
 from afterlisten.db.models.catalog import Episode, Podcast
-from afterlisten.errors import NotFoundError
+from afterlisten.errors import UnknownIdError
 from afterlisten.schemas.episodes import EpisodeSort, PodcastEpisodePage, RatedEpisode
 from afterlisten.schemas.fields import MAX_INT8, EpisodeId
 from afterlisten.services.catalog.ratings import (
@@ -120,7 +120,7 @@ async def list_episodes(
     async with database.begin_user_transaction(viewer_id) as transaction:
         podcast = (await transaction.execute(SELECT_IS_TRUNCATED, podcast_id=podcast_id)).first()
         if podcast is None:
-            raise NotFoundError(f"No podcast has podcast_id {podcast_id}.", field="podcast_id")
+            raise UnknownIdError("podcast", podcast_id)
         result = await transaction.execute(
             build_page_statement(sort, query is not None),
             podcast_id=podcast_id,

@@ -9,7 +9,7 @@ from afterlisten.clients.podcast_index import MAX_EPISODE_COUNT, TIMEOUT_SECONDS
 from afterlisten.clients.podcast_index_records import PodcastRecord
 from afterlisten.db.database import Database
 from afterlisten.db.models.catalog import Episode, Podcast
-from afterlisten.errors import NotFoundError
+from afterlisten.errors import UnknownIdError
 from afterlisten.services.catalog import freshness, store
 from afterlisten.services.catalog.freshness import CacheState
 from afterlisten.services.catalog.scheduling import (
@@ -76,18 +76,16 @@ class Catalog:
         if paced:
             await self._pacer.wait_for_slot()
         if await self._tasks.run_task(self._load_podcast, podcast_id) is None:
-            raise NotFoundError(f"No podcast has podcast_id {podcast_id}.", field="podcast_id")
+            raise UnknownIdError("podcast", podcast_id)
 
-    async def ensure_episode(self, episode_id: int, *, paced: bool = False) -> int:
+    async def ensure_episode(self, episode_id: int) -> int:
         """Cache a missing episode or raise NotFoundError, and return its canonical id."""
         if await freshness.get_episode_state(self._database, episode_id) is not CacheState.MISSING:
             return episode_id
-        if paced:
-            await self._pacer.wait_for_slot()
-        async with enforce_deadline(None if paced else self._deadline_seconds):
+        async with enforce_deadline(self._deadline_seconds):
             canonical_id = await self._tasks.run_task(self._load_episode, episode_id)
         if canonical_id is None:
-            raise NotFoundError(f"No episode has episode_id {episode_id}.", field="episode_id")
+            raise UnknownIdError("episode", episode_id)
         return canonical_id
 
     async def ensure_episodes(self, podcast_id: int, *, paced: bool = False) -> None:

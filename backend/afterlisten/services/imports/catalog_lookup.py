@@ -10,8 +10,10 @@ from afterlisten.db.database import Database
 from afterlisten.db.functions import normalize_search_text
 from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.errors import NotFoundError
+from afterlisten.schemas.fields import MAX_QUERY_LENGTH
 from afterlisten.schemas.imports import UnmatchedReason
 from afterlisten.services.catalog import Catalog
+from afterlisten.services.catalog.episode_list import SELECT_IS_TRUNCATED
 from afterlisten.services.imports.history import Listen, PodcastReference
 from afterlisten.services.imports.matching import (
     EpisodeCandidate,
@@ -22,7 +24,6 @@ from afterlisten.services.imports.matching import (
 )
 from afterlisten.services.imports.normalization import hash_url
 
-MAX_QUERY_LENGTH = 200
 MAX_CACHED_CANDIDATE_COUNT = 100
 
 SELECT_PODCASTS_BY_TITLE = (
@@ -30,7 +31,6 @@ SELECT_PODCASTS_BY_TITLE = (
     .where(normalize_search_text(Podcast.title) == normalize_search_text(bindparam("title")))
     .limit(MAX_CACHED_CANDIDATE_COUNT)
 )
-SELECT_IS_TRUNCATED = select(Podcast.is_truncated).where(Podcast.id == bindparam("podcast_id"))
 SELECT_EPISODES = select(
     Episode.id,
     Episode.title,

@@ -13,7 +13,7 @@ ACCENTS_AND_APOSTROPHES = re.compile("[\u0300-\u036f'’]")
 URL_SCHEME = re.compile("^[a-z]+://", re.IGNORECASE)
 
 
-def make_storable(text: str) -> str:
+def sanitize_text(text: str) -> str:
     """Trim and truncate a title or GUID, and remove what PostgreSQL cannot store."""
     return UNSTORABLE_CHARACTERS.sub("", text.strip()[:MAX_TEXT_LENGTH])
 

@@ -30,7 +30,7 @@ COUNT_COLUMNS = {name: getattr(UploadedPodcast, name) for name in ImportCounts.m
 IS_VIEWER_IMPORT = (HistoryImport.user_id == VIEWER_ID) & (
     HistoryImport.id == bindparam("import_id")
 )
-# A podcast whose requests keep failing does not hold up the others.
+# A podcast whose requests keep failing does not block the others.
 PROCESSING_ORDER = (UploadedPodcast.failure_count, UploadedPodcast.position)
 
 TOTALS = (

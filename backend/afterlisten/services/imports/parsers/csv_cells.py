@@ -5,7 +5,7 @@ import re
 from pydantic import TypeAdapter
 
 from afterlisten.schemas.fields import Rating
-from afterlisten.schemas.logs import Review
+from afterlisten.schemas.logs import MAX_REVIEW_LENGTH, Review
 from afterlisten.services.csv_format import unescape_cell
 
 MAX_QUOTED_LENGTH = 40
@@ -64,5 +64,5 @@ def parse_review(cell: str) -> str | None:
         return REVIEW_ADAPTER.validate_python(review)
     except ValueError as error:
         raise CellError(
-            f"the review has {len(review):,} characters, and the limit is 500."
+            f"the review has {len(review):,} characters, and the limit is {MAX_REVIEW_LENGTH}."
         ) from error

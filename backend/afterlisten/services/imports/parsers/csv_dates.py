@@ -32,7 +32,7 @@ UNAMBIGUOUS_FORMATS = [
 
 
 def resembles_date(text: str) -> bool:
-    """Approximate list_readings, which is too slow to call for every line of every cell."""
+    """Approximate parse_date_candidates, which is too slow to call for every line of every cell."""
     return DATE_PREFIX.match(text.strip()) is not None
 
 
@@ -47,6 +47,7 @@ def is_in_log_range(day: date) -> bool:
 def parse_with_formats(text: str, formats: list[str]) -> date | None:
     for date_format in formats:
         with suppress(ValueError):
+            # A calendar date has no time zone.
             return datetime.strptime(text, date_format).date()  # noqa: DTZ007
     return None
 
@@ -65,7 +66,7 @@ def parse_spreadsheet_serial(text: str) -> date | None:
     return SPREADSHEET_EPOCH + timedelta(days=int(match[1])) if match else None
 
 
-def list_readings(text: str, time_zone: ZoneInfo) -> dict[FieldOrder, date]:
+def parse_date_candidates(text: str, time_zone: ZoneInfo) -> dict[FieldOrder, date]:
     """Return the date that `text` means in each field order in which it is valid."""
     if len(text) > MAX_DATE_LENGTH:
         return {}
@@ -98,14 +99,14 @@ class DateColumn:
         self._time_zone = time_zone
         self._readings_by_cell: dict[str, dict[FieldOrder, date]] = {}
         self._possible_orders = set(FIELD_ORDERS)
-        self._order_evidence = ""
+        self._order_source = ""
 
     def add_cell(self, cell: str, row_number: int) -> None:
         if cell in self._readings_by_cell:
             return
         if not cell:
             raise CellError("the date is missing. Write it like 2024-01-31.")
-        readings = list_readings(cell, self._time_zone)
+        readings = parse_date_candidates(cell, self._time_zone)
         if not readings:
             raise CellError(
                 f"{quote_cell(cell)} isn’t a date we can read. Write it like 2024-01-31."
@@ -114,10 +115,10 @@ class DateColumn:
         if not possible_orders:
             raise CellError(
                 f"{quote_cell(cell)} has its day, month and year in a different order than "
-                f"{self._order_evidence}. Write the dates like 2024-01-31."
+                f"{self._order_source}. Write the dates like 2024-01-31."
             )
         if possible_orders != self._possible_orders:
-            self._order_evidence = f"{quote_cell(cell)} in row {row_number}"
+            self._order_source = f"{quote_cell(cell)} in row {row_number}"
         self._possible_orders = possible_orders
         self._readings_by_cell[cell] = readings
 

@@ -8,7 +8,7 @@ from itertools import islice
 
 from afterlisten.errors import InvalidFileError
 from afterlisten.services.csv_format import COLUMNS
-from afterlisten.services.imports.normalization import make_storable
+from afterlisten.services.imports.normalization import sanitize_text
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 50
@@ -58,7 +58,7 @@ class Header:
 
     def list_ignored_headings(self) -> list[str]:
         headings = [
-            make_storable(heading)[:MAX_IGNORED_HEADING_LENGTH] or f"Column {index + 1}"
+            sanitize_text(heading)[:MAX_IGNORED_HEADING_LENGTH] or f"Column {index + 1}"
             for index, heading in enumerate(self.headings)
             if self.columns[index] is None
         ]

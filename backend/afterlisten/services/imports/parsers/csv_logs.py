@@ -9,7 +9,7 @@ from afterlisten.errors import InvalidFileError
 from afterlisten.schemas.fields import MAX_INT4, MAX_INT8
 from afterlisten.services.csv_format import unescape_cell
 from afterlisten.services.imports.history import History, Listen, PodcastReference
-from afterlisten.services.imports.normalization import make_storable
+from afterlisten.services.imports.normalization import sanitize_text
 from afterlisten.services.imports.parsers.csv_cells import (
     CellError,
     parse_flag,
@@ -30,7 +30,7 @@ def report_cell_errors(row_number: int) -> Iterator[None]:
 
 
 def parse_podcast(row: dict[str, str]) -> PodcastReference:
-    title = make_storable(unescape_cell(row["podcast_title"]))
+    title = sanitize_text(unescape_cell(row["podcast_title"]))
     catalog_id = parse_id(row["podcast_id"], MAX_INT4)
     if not title and catalog_id is None:
         raise CellError("the podcast’s title is missing.")
@@ -40,10 +40,10 @@ def parse_podcast(row: dict[str, str]) -> PodcastReference:
 def parse_undated_listen(row: dict[str, str], row_number: int) -> Listen:
     review = parse_review(row["review"])
     listen = Listen(
-        title=make_storable(unescape_cell(row["episode_title"])),
+        title=sanitize_text(unescape_cell(row["episode_title"])),
         row_number=row_number,
         catalog_id=parse_id(row["episode_id"], MAX_INT8),
-        guid=make_storable(unescape_cell(row["episode_guid"])) or None,
+        guid=sanitize_text(unescape_cell(row["episode_guid"])) or None,
         rating=parse_rating(row["rating"]),
         review=review,
         favorite=parse_flag(row["favorite"], "favorite"),

@@ -14,7 +14,7 @@ from afterlisten.services.imports.history import (
     parse_timestamp,
 )
 from afterlisten.services.imports.limits import MEGABYTE
-from afterlisten.services.imports.normalization import hash_url, make_storable
+from afterlisten.services.imports.normalization import hash_url, sanitize_text
 
 MAX_DEPTH = 20
 MAX_ELEMENT_COUNT = 1_000_000
@@ -63,7 +63,7 @@ class OutlineCollector:
 
 
 def get_title(attributes: dict[str, str], url_attribute: str) -> str:
-    title = make_storable(attributes.get("title") or attributes.get("text", ""))
+    title = sanitize_text(attributes.get("title") or attributes.get("text", ""))
     # Titles are stored and searched for, so one that repeats a private URL is discarded.
     url = attributes.get(url_attribute)
     return "" if url and url in title else title

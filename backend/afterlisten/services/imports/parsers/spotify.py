@@ -19,11 +19,11 @@ from afterlisten.services.imports.history import (
     get_listened_on,
     parse_timestamp,
 )
-from afterlisten.services.imports.normalization import make_storable
+from afterlisten.services.imports.normalization import sanitize_text
 
 # A real file of 13 MB has about 400,000 values.
 MAX_JSON_VALUE_COUNT = 5_000_000
-MIN_DATING_PLAYBACK_MS = 60_000
+MIN_PLAYBACK_MS_FOR_DATE = 60_000
 EXPECTED_FILES = (
     "We expected Spotify’s ZIP, or one of its StreamingHistory_podcast or "
     "Streaming_History_Audio files."
@@ -74,7 +74,7 @@ class EpisodeTotal:
         self.is_finished = self.is_finished or is_finished
         if played_on is None:
             return
-        rank = PlaybackRank(playback.ms_played >= MIN_DATING_PLAYBACK_MS, is_finished, played_on)
+        rank = PlaybackRank(playback.ms_played >= MIN_PLAYBACK_MS_FOR_DATE, is_finished, played_on)
         self.highest_rank = max(rank, self.highest_rank or rank)
 
     def build_listen(self, title: str) -> Listen:
@@ -137,4 +137,4 @@ def parse_spotify(files: Iterable[tuple[str, bytes]], time_zone: ZoneInfo) -> Hi
 
 
 def clean_title(title: str | None) -> str:
-    return " ".join(make_storable(title or "").split())
+    return " ".join(sanitize_text(title or "").split())
