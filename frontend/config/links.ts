@@ -16,3 +16,10 @@ export function getPlayerLinks(itunesId: number): { name: string; url: string }[
     { name: 'Pocket Casts', url: `https://pca.st/itunes/${itunesId}` },
   ];
 }
+
+export function getLegalPageUrl(
+  apiUrl: string,
+  page: 'terms' | 'privacy' | 'account-deletion',
+): string {
+  return `${apiUrl}/${page}`;
+}

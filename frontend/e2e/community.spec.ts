@@ -16,12 +16,12 @@ async function expectLinkedPage(link: Locator, title: RegExp) {
 test('a like shows as unread activity to its author', async ({
   page,
   user,
-  friend,
+  followee,
   openDevice,
 }) => {
-  const { episode } = await postLog(friend, { review: 'Worth it.' });
+  const { episode } = await postLog(followee, { review: 'Worth it.' });
   const authorPage = await openDevice();
-  await launchApp(authorPage, friend);
+  await launchApp(authorPage, followee);
   await getButton(authorPage, 'Activity, unread').click();
   await expect(getButton(authorPage, `${user.handle} started following you, new`)).toBeVisible();
   await getButton(authorPage, 'Back').click();
@@ -37,8 +37,12 @@ test('a like shows as unread activity to its author', async ({
   ).toBeVisible();
 });
 
-test('a like counts at once and reverts when its request fails', async ({ page, user, friend }) => {
-  await postLog(friend, { review: 'Worth it.' });
+test('a like counts at once and reverts when its request fails', async ({
+  page,
+  user,
+  followee,
+}) => {
+  await postLog(followee, { review: 'Worth it.' });
   const heldRoute = new Promise<Route>((resolve) => void page.route('**/likes/*', resolve));
   await launchApp(page, user);
 
@@ -49,30 +53,34 @@ test('a like counts at once and reverts when its request fails', async ({ page, 
   await expect(getButton(page, 'Like, 0 likes')).toBeVisible();
 });
 
-test('a person is reported from their profile', async ({ page, user, friend }) => {
-  await launchApp(page, user, `/user/${friend.id}`);
+test('a person is reported from their profile', async ({ page, user, followee }) => {
+  await launchApp(page, user, `/user/${followee.id}`);
 
-  await getButton(page, `More options for ${friend.handle}`).click();
-  await answerDialog(page, `Report ${friend.handle}`);
+  await getButton(page, `More options for ${followee.handle}`).click();
+  await answerDialog(page, `Report ${followee.handle}`);
   await page.getByRole('radio', { name: 'Impersonation' }).click();
   await getButton(page, 'Send report').click();
 
   await expect(getHeading(page, 'Report sent')).toBeVisible();
 });
 
-test('an open History empties when its owner blocks the reader', async ({ page, user, friend }) => {
-  await postLog(friend, { review: 'Soon hidden.' });
-  await launchApp(page, user, `/user/${friend.id}/history`);
+test('an open History empties when its owner blocks the reader', async ({
+  page,
+  user,
+  followee,
+}) => {
+  await postLog(followee, { review: 'Soon hidden.' });
+  await launchApp(page, user, `/user/${followee.id}/history`);
   await expect(getRow(page, 'Soon hidden.')).toBeVisible();
 
-  await blockUser({ client: friend.client, path: { user_id: user.id } });
+  await blockUser({ client: followee.client, path: { user_id: user.id } });
 
   await expect(getHeading(page, 'Not available')).toBeVisible();
 });
 
-test('undoing a like removes its activity entry', async ({ page, user, friend }) => {
+test('undoing a like removes its activity entry', async ({ page, user, followee }) => {
   const log = await postLog(user, { review: 'Worth it.' });
-  const likeRequest = { client: friend.client, path: { log_id: log.id } };
+  const likeRequest = { client: followee.client, path: { log_id: log.id } };
   await likeReview(likeRequest);
   await launchApp(page, user, '/activity');
   await expect(getRow(page, 'liked your review')).toBeVisible();
@@ -104,11 +112,11 @@ test('the Log Editor offers the spoiler switch once there is review text', async
 test('a spoiler is covered until tapped, unless the reader logged the episode', async ({
   page,
   user,
-  friend,
+  followee,
 }) => {
-  const { episode } = await postLog(friend, { review: 'The known ending.', spoiler: true });
+  const { episode } = await postLog(followee, { review: 'The known ending.', spoiler: true });
   await logEpisode(user, episode);
-  await postLog(friend, { review: 'The unknown ending.', spoiler: true });
+  await postLog(followee, { review: 'The unknown ending.', spoiler: true });
   await launchApp(page, user);
   await expect(getText(page, 'The known ending.')).toBeVisible();
   await expect(getText(page, 'The unknown ending.')).toBeHidden();
@@ -118,33 +126,37 @@ test('a spoiler is covered until tapped, unless the reader logged the episode', 
   await expect(getText(page, 'The unknown ending.')).toBeVisible();
 });
 
-test('blocking from a feed card removes that person’s entries', async ({ page, user, friend }) => {
-  await postLog(friend, { review: 'Unwelcome.' });
+test('blocking from a feed card removes that person’s entries', async ({
+  page,
+  user,
+  followee,
+}) => {
+  await postLog(followee, { review: 'Unwelcome.' });
   await launchApp(page, user);
 
-  await getButton(page, `More options for ${friend.handle}`).click();
-  await getButton(page, `Block ${friend.handle}`).click();
+  await getButton(page, `More options for ${followee.handle}`).click();
+  await getButton(page, `Block ${followee.handle}`).click();
   await answerDialog(page, 'Block');
 
   await expect(getHeading(page, 'Follow people to see their logs')).toBeVisible();
-  await expect(getRow(page, friend.handle)).toBeHidden();
+  await expect(getRow(page, followee.handle)).toBeHidden();
 });
 
-test('Settings lists a blocked person and unblocks them', async ({ page, user, friend }) => {
-  await blockUser({ client: user.client, path: { user_id: friend.id } });
+test('Settings lists a blocked person and unblocks them', async ({ page, user, followee }) => {
+  await blockUser({ client: user.client, path: { user_id: followee.id } });
   await launchApp(page, user, '/settings');
   await getButton(page, 'Blocked people').click();
 
-  await getButton(page, `Unblock ${friend.handle}`).click();
+  await getButton(page, `Unblock ${followee.handle}`).click();
 
   await expect(getHeading(page, 'Nobody is blocked')).toBeVisible();
-  await expect(addFollow(friend, user)).resolves.toBeUndefined();
+  await expect(addFollow(followee, user)).resolves.toBeUndefined();
 });
 
-test('a review is reported with a reason', async ({ page, user, friend }) => {
-  const log = await postLog(friend, { review: 'Buy my course.' });
+test('a review is reported with a reason', async ({ page, user, followee }) => {
+  const log = await postLog(followee, { review: 'Buy my course.' });
   await launchApp(page, user);
-  await getButton(page, `More options for ${friend.handle}`).click();
+  await getButton(page, `More options for ${followee.handle}`).click();
   await getButton(page, 'Report review').click();
   const reportRequest = page.waitForRequest('**/reports');
 
@@ -153,7 +165,7 @@ test('a review is reported with a reason', async ({ page, user, friend }) => {
 
   await expect(getHeading(page, 'Report sent')).toBeVisible();
   expect((await reportRequest).postDataJSON()).toMatchObject({
-    user_id: friend.id,
+    user_id: followee.id,
     log_id: log.id,
     reason: 'spam',
   });

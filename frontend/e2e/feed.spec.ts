@@ -20,14 +20,14 @@ import {
 const EMPTY_FEED_TITLE = 'Follow people to see their logs';
 const PAGE_SIZE = 20;
 
-test('a new entry moves no row until the pill scrolls to it', async ({ page, user, friend }) => {
-  await postNumberedReviews(friend, PAGE_SIZE + 5);
+test('a new entry moves no row until the pill scrolls to it', async ({ page, user, followee }) => {
+  await postNumberedReviews(followee, PAGE_SIZE + 5);
   await launchApp(page, user);
   const secondPageRow = getRow(page, 'Review 25.');
   await scrollToRow(page, secondPageRow);
   const position = await secondPageRow.boundingBox();
 
-  await postLog(friend, { review: 'Just posted.' });
+  await postLog(followee, { review: 'Just posted.' });
   await expect(getNewPostsButton(page, 1)).toBeVisible();
   expect(await secondPageRow.boundingBox()).toEqual(position);
 
@@ -36,33 +36,37 @@ test('a new entry moves no row until the pill scrolls to it', async ({ page, use
   await expect(getNewPostsButton(page)).toBeHidden();
 });
 
-test('an edit updates its row in place and shows no pill', async ({ page, user, friend }) => {
-  const { episode } = await postLog(friend, { review: 'First thoughts.' });
-  await postLog(friend, { review: 'A later log.' });
+test('an edit updates its row in place and shows no pill', async ({ page, user, followee }) => {
+  const { episode } = await postLog(followee, { review: 'First thoughts.' });
+  await postLog(followee, { review: 'A later log.' });
   await launchApp(page, user);
   await expect(getRow(page, 'First thoughts.')).toBeVisible();
 
-  await logEpisode(friend, episode, { review: 'Second thoughts.' });
+  await logEpisode(followee, episode, { review: 'Second thoughts.' });
 
   await expectRowOrder(page, ['A later log.', 'Second thoughts.']);
   await expect(getNewPostsButton(page)).toBeHidden();
 });
 
-test('deleted entries lower the pill’s count and hide it at 0', async ({ page, user, friend }) => {
+test('deleted entries lower the pill’s count and hide it at 0', async ({
+  page,
+  user,
+  followee,
+}) => {
   await launchApp(page, user);
   await expect(getHeading(page, EMPTY_FEED_TITLE)).toBeVisible();
-  const firstLog = await postLog(friend);
-  const secondLog = await postLog(friend);
+  const firstLog = await postLog(followee);
+  const secondLog = await postLog(followee);
   await expect(getNewPostsButton(page, 2)).toBeVisible();
 
-  await removeLog(friend, firstLog);
+  await removeLog(followee, firstLog);
   await expect(getNewPostsButton(page, 1)).toBeVisible();
 
-  await removeLog(friend, secondLog);
+  await removeLog(followee, secondLog);
   await expect(getNewPostsButton(page)).toBeHidden();
 });
 
-test('the feed polls every 60 s while the socket is down', async ({ page, user, friend }) => {
+test('the feed polls every 60 s while the socket is down', async ({ page, user, followee }) => {
   await page.clock.install();
   await interruptLiveSocket(page);
   await launchApp(page, user);
@@ -71,20 +75,20 @@ test('the feed polls every 60 s while the socket is down', async ({ page, user, 
   await expect(getButton(page, /^Follow /).first()).toBeVisible();
 
   for (const expectedCount of [1, 2]) {
-    await postLog(friend);
+    await postLog(followee);
     await page.clock.fastForward(60_000);
     await expect(getNewPostsButton(page, expectedCount)).toBeVisible();
   }
 });
 
-test('a reconnect catches up on missed events', async ({ page, user, friend }) => {
-  const log = await postLog(friend, { review: 'Deleted meanwhile.' });
+test('a reconnect catches up on missed events', async ({ page, user, followee }) => {
+  const log = await postLog(followee, { review: 'Deleted meanwhile.' });
   await page.clock.install();
   const { restoreSocket } = await interruptLiveSocket(page);
   await launchApp(page, user);
   await expect(getRow(page, 'Deleted meanwhile.')).toBeVisible();
-  await removeLog(friend, log);
-  await postLog(friend);
+  await removeLog(followee, log);
+  await postLog(followee);
 
   restoreSocket();
   // The longest reconnect delay, which is half of the polling interval.
@@ -97,13 +101,13 @@ test('a reconnect catches up on missed events', async ({ page, user, friend }) =
 test('entries beyond the first page leave when their author blocks the reader', async ({
   page,
   user,
-  friend,
+  followee,
   createUser,
 }) => {
   const blocker = await createUser();
   await addFollow(user, blocker);
   await postLog(blocker, { review: 'On the second page.' });
-  await postNumberedReviews(friend, PAGE_SIZE + 1);
+  await postNumberedReviews(followee, PAGE_SIZE + 1);
   await launchApp(page, user);
   await scrollToRow(page, getRow(page, 'On the second page.'));
 
@@ -116,17 +120,17 @@ test('entries beyond the first page leave when their author blocks the reader', 
 test('unfollowing the author of every loaded row shows the older entries', async ({
   page,
   user,
-  friend,
+  followee,
   createUser,
 }) => {
   const otherFriend = await createUser();
   await addFollow(user, otherFriend);
   await postLog(otherFriend, { review: 'On the second page.' });
-  await postNumberedReviews(friend, PAGE_SIZE);
+  await postNumberedReviews(followee, PAGE_SIZE);
   await launchApp(page, user);
 
-  await getButton(getRow(page, 'Review 1.'), friend.handle).click();
-  await getButton(page, `Unfollow ${friend.handle}`).click();
+  await getButton(getRow(page, 'Review 1.'), followee.handle).click();
+  await getButton(page, `Unfollow ${followee.handle}`).click();
   await getButton(page, 'Back').click();
 
   await expectRowOrder(page, ['On the second page.']);
@@ -154,9 +158,9 @@ test('a newcomer follows several suggested people under the empty feed', async (
   await expect(getHeading(page, EMPTY_FEED_TITLE)).toBeHidden();
 });
 
-test('a deletion above the reader does not move the rows', async ({ page, user, friend }) => {
-  await postNumberedReviews(friend, 14);
-  const newestLog = await postLog(friend, { review: 'Soon deleted.' });
+test('a deletion above the reader does not move the rows', async ({ page, user, followee }) => {
+  await postNumberedReviews(followee, 14);
+  const newestLog = await postLog(followee, { review: 'Soon deleted.' });
   await launchApp(page, user);
   const row = getRow(page, 'Review 7.');
   await scrollToRow(page, row);
@@ -164,18 +168,18 @@ test('a deletion above the reader does not move the rows', async ({ page, user, 
   const expectedY = (await row.boundingBox())?.y ?? NaN;
   const refetch = page.waitForResponse('**/feed');
 
-  await removeLog(friend, newestLog);
+  await removeLog(followee, newestLog);
   await refetch;
 
   await expect.poll(async () => (await row.boundingBox())?.y).toBeCloseTo(expectedY, -1);
 });
 
-test('a deleted review leaves the open Episode', async ({ page, user, friend }) => {
-  const log = await postLog(friend, { rating: 8, review: 'Soon deleted.' });
+test('a deleted review leaves the open Episode', async ({ page, user, followee }) => {
+  const log = await postLog(followee, { rating: 8, review: 'Soon deleted.' });
   await launchApp(page, user, `/episode/${log.episode_id}`);
   await expect(getRow(page, 'Soon deleted.')).toBeVisible();
 
-  await removeLog(friend, log);
+  await removeLog(followee, log);
 
   await expect(getRow(page, 'Soon deleted.')).toBeHidden();
 });

@@ -16,9 +16,9 @@ import type { TestUser } from './support/users';
 
 const FRIEND_REVIEW = 'Heard it on the night train.';
 
-async function launchWithFeedEntry(page: Page, user: TestUser, friend: TestUser) {
-  await addFollow(user, friend);
-  await postLog(friend, { review: FRIEND_REVIEW });
+async function launchWithFeedEntry(page: Page, user: TestUser, followee: TestUser) {
+  await addFollow(user, followee);
+  await postLog(followee, { review: FRIEND_REVIEW });
   await launchApp(page, user);
   await expect(getRow(page, FRIEND_REVIEW)).toBeVisible();
 }

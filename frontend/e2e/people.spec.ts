@@ -114,10 +114,10 @@ test('a follow from Search shows on the screens of the other tabs', async ({
 test('Episode lists followed users’ reviews first, then the others newest first', async ({
   page,
   user,
-  friend,
+  followee,
   createUser,
 }) => {
-  const { episode } = await postLog(friend, { review: 'Oldest, by a friend.' });
+  const { episode } = await postLog(followee, { review: 'Oldest, by a followee.' });
   await logEpisode(await createUser(), episode, { review: 'Older, by a stranger.' });
   await logEpisode(await createUser(), episode, { review: 'Newest, by a stranger.' });
   await launchApp(page, user, `/episode/${episode.id}`);
@@ -125,7 +125,7 @@ test('Episode lists followed users’ reviews first, then the others newest firs
   await scrollToRow(page, getRow(page, 'Older, by a stranger.'));
 
   await expectRowOrder(page, [
-    'Oldest, by a friend.',
+    'Oldest, by a followee.',
     'Newest, by a stranger.',
     'Older, by a stranger.',
   ]);
@@ -134,14 +134,14 @@ test('Episode lists followed users’ reviews first, then the others newest firs
 test('taste match opens the episodes of most agreement and disagreement', async ({
   page,
   user,
-  friend,
+  followee,
 }) => {
-  const disputedLog = await postLog(friend, { rating: 2 });
+  const disputedLog = await postLog(followee, { rating: 2 });
   await logEpisode(user, disputedLog.episode, { rating: 10 });
   for (const rating of [6, 7, 8, 9]) {
-    await logEpisode(user, (await postLog(friend, { rating })).episode, { rating });
+    await logEpisode(user, (await postLog(followee, { rating })).episode, { rating });
   }
-  await launchApp(page, user, `/user/${friend.id}`);
+  await launchApp(page, user, `/user/${followee.id}`);
 
   await getButton(page, /^\d+% taste match$/).click();
 

@@ -24,22 +24,22 @@ test('Find people opens an empty People search in place of the Search tab’s sc
   await expect(page.getByRole('searchbox', { includeHidden: true })).toHaveValue('');
 });
 
-test('a tab keeps its open screen while another tab is used', async ({ page, user, friend }) => {
-  await postLog(friend);
+test('a tab keeps its open screen while another tab is used', async ({ page, user, followee }) => {
+  await postLog(followee);
   await launchApp(page, user);
-  await getButton(page, friend.handle).click();
+  await getButton(page, followee.handle).click();
   await selectTab(page, 'Profile');
   await expect(getText(page, `@${user.handle}`)).toBeVisible();
 
   await selectTab(page, 'Feed');
 
-  await expect(getHeading(page, friend.handle)).toBeVisible();
+  await expect(getHeading(page, followee.handle)).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getHeading(page, 'Feed')).toBeVisible();
 });
 
-test('a tap on the selected tab scrolls its list to the top', async ({ page, user, friend }) => {
-  await postNumberedReviews(friend, 8);
+test('a tap on the selected tab scrolls its list to the top', async ({ page, user, followee }) => {
+  await postNumberedReviews(followee, 8);
   await launchApp(page, user);
   await scrollToRow(page, getRow(page, 'Review 8.'));
   await expect(getRow(page, 'Review 1.')).not.toBeInViewport();

@@ -50,7 +50,6 @@ export { default as SunIcon } from 'lucide-react-native/icons/sun';
 export { default as ThumbsUpIcon } from 'lucide-react-native/icons/thumbs-up';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
-export { default as UndoIcon } from 'lucide-react-native/icons/undo-2';
 export { default as UploadIcon } from 'lucide-react-native/icons/upload';
 export { default as UserIcon } from 'lucide-react-native/icons/user';
 export { default as UserPlusIcon } from 'lucide-react-native/icons/user-plus';

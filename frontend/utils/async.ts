@@ -1,7 +1,9 @@
-/** Exponential backoff with jitter: between half and all of the capped delay. */
-export function getBackoffDelay(failureCount: number, baseMs: number, maxMs: number): number {
-  const delayMs = Math.min(baseMs * 2 ** failureCount, maxMs);
-  return delayMs / 2 + (Math.random() * delayMs) / 2;
+type RetryPolicy = { firstDelayMs: number; maxDelayMs: number };
+
+/** Doubles with each failure. The random factor keeps clients from retrying at the same time. */
+export function computeRetryDelayMs(policy: RetryPolicy, failureCount: number): number {
+  const jitterFactor = 0.5 + Math.random() / 2;
+  return jitterFactor * Math.min(policy.firstDelayMs * 2 ** failureCount, policy.maxDelayMs);
 }
 
 export function rejectAfterTimeout<T>(promise: Promise<T>, timeoutMs: number): Promise<T> {

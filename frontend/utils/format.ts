@@ -1,3 +1,6 @@
+// toLocaleString would build a formatter on every call.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** The server rounds averages, so this only fixes the number of decimals. */
 export function formatRating(rating: number): string {
   return rating.toFixed(1);
@@ -9,14 +12,14 @@ export function formatStarRating(rating: number | null): string | null {
 }
 
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return NUMBER_FORMAT.format(value);
 }
 
 export function pluralizeNoun(noun: string, count: number): string {
   return count === 1 ? noun : `${noun}s`;
 }
 
-export function formatCount(count: number, noun: string): string {
+export function formatQuantity(count: number, noun: string): string {
   return `${formatNumber(count)} ${pluralizeNoun(noun, count)}`;
 }
 

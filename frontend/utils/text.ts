@@ -71,7 +71,7 @@ export function normalizeSearchText(text: string): string {
   return unaccented.replace(/[^ -~]/g, (character) => ASCII_EQUIVALENTS[character] ?? character);
 }
 
-export type TextSegment = { text: string; isLink: boolean };
+type TextSegment = { text: string; isLink: boolean };
 
 // A link may hold balanced parentheses, and does not end with the sentence's punctuation.
 const LINK_PATTERN =

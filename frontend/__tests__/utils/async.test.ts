@@ -1,26 +1,30 @@
-import { getBackoffDelay, rejectAfterTimeout, TaskQueue } from '@/utils/async';
+import { computeRetryDelayMs, rejectAfterTimeout, TaskQueue } from '@/utils/async';
 
 jest.useFakeTimers();
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('getBackoffDelay', () => {
+describe('computeRetryDelayMs', () => {
   it('doubles with each failure', () => {
     jest.spyOn(Math, 'random').mockReturnValue(1);
 
-    const delays = [0, 1, 2].map((failureCount) => getBackoffDelay(failureCount, 1000, 30_000));
+    const delays = [0, 1, 2].map((failureCount) =>
+      computeRetryDelayMs({ firstDelayMs: 1000, maxDelayMs: 30_000 }, failureCount),
+    );
 
     expect(delays).toEqual([1000, 2000, 4000]);
   });
 
   it('never exceeds maxMs', () => {
-    expect(getBackoffDelay(5000, 1000, 30_000)).toBeLessThanOrEqual(30_000);
+    expect(
+      computeRetryDelayMs({ firstDelayMs: 1000, maxDelayMs: 30_000 }, 5000),
+    ).toBeLessThanOrEqual(30_000);
   });
 
   it('subtracts at most half of the delay as jitter', () => {
     jest.spyOn(Math, 'random').mockReturnValue(0);
 
-    expect(getBackoffDelay(0, 1000, 30_000)).toBe(500);
+    expect(computeRetryDelayMs({ firstDelayMs: 1000, maxDelayMs: 30_000 }, 0)).toBe(500);
   });
 });
 

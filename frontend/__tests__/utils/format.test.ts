@@ -1,5 +1,5 @@
 import {
-  formatCount,
+  formatQuantity,
   formatDuration,
   formatRating,
   formatStarRating,
@@ -15,7 +15,7 @@ it.each([
   [1, '1 log'],
   [12_345, '12,345 logs'],
 ])('formats a count of %i as "%s"', (count, expected) => {
-  expect(formatCount(count, 'log')).toBe(expected);
+  expect(formatQuantity(count, 'log')).toBe(expected);
 });
 
 it.each([

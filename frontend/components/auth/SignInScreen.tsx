@@ -6,6 +6,7 @@ import { InlineLink } from '@/components/ui/InlineLink';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { getLegalPageUrl } from '@/config/links';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { useDependencies } from '@/services/platform/dependencies';
 import { BanIcon } from '@/theme/icons';
@@ -48,21 +49,21 @@ export function SignInScreen() {
             variant="caption"
             color="textSecondary"
             title="Terms"
-            url={`${apiUrl}/terms`}
+            url={getLegalPageUrl(apiUrl, 'terms')}
           />{' '}
           and{' '}
           <InlineLink
             variant="caption"
             color="textSecondary"
             title="Privacy Policy"
-            url={`${apiUrl}/privacy`}
+            url={getLegalPageUrl(apiUrl, 'privacy')}
           />
           . You can{' '}
           <InlineLink
             variant="caption"
             color="textSecondary"
             title="delete your account"
-            url={`${apiUrl}/account-deletion`}
+            url={getLegalPageUrl(apiUrl, 'account-deletion')}
           />{' '}
           at any time.
         </Text>

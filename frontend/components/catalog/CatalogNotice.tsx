@@ -1,6 +1,6 @@
 import { LoadFailureNotice } from '@/components/ui/LoadFailure';
 import type { LoadState } from '@/hooks/queries/queryHelpers';
-import { getErrorKind } from '@/services/api/errors';
+import { isOnlineFailure } from '@/services/api/errors';
 import { useIsOffline } from '@/stores/connectivityStore';
 
 type Props = {
@@ -12,6 +12,6 @@ type Props = {
 /** Shown beside cached catalog data that could not be refreshed. Offline has its own banner. */
 export function CatalogNotice({ state, isCatalogUnavailable }: Props) {
   const isOffline = useIsOffline();
-  const hasFailed = state.error ? getErrorKind(state.error) !== 'offline' : isCatalogUnavailable;
+  const hasFailed = state.error ? isOnlineFailure(state.error) : isCatalogUnavailable;
   return hasFailed && !isOffline ? <LoadFailureNotice state={state} isCatalog /> : null;
 }

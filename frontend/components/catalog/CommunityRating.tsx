@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { EpisodeSummary } from '@/services/api/generated';
 import { StarIcon } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
-import { formatCount, formatRating, joinDetails } from '@/utils/format';
+import { formatQuantity, formatRating, joinDetails } from '@/utils/format';
 
 const CHART_HEIGHT = 52;
 const EMPTY_CHART_HEIGHT = 24;
@@ -34,7 +34,7 @@ export function CommunityRating({ summary, ownRating }: Props) {
             </Text>
           )}
           <Text variant="caption" color="textTertiary" compact>
-            {rating_count === 0 ? 'No ratings yet' : formatCount(rating_count, 'rating')}
+            {rating_count === 0 ? 'No ratings yet' : formatQuantity(rating_count, 'rating')}
           </Text>
         </Column>
         <Column fill>
@@ -49,7 +49,7 @@ export function CommunityRating({ summary, ownRating }: Props) {
         <Row gap="md" style={styles.followed}>
           <Column fill>
             <Text variant="caption" color="textSecondary">
-              {joinDetails('People you follow', formatCount(followed_rating_count, 'rating'))}
+              {joinDetails('People you follow', formatQuantity(followed_rating_count, 'rating'))}
             </Text>
           </Column>
           <RatingBadge rating={followed_avg_rating} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { LogButton } from '@/components/logs/LogButton';
-import { UnsentBadge } from '@/components/logs/LogMarks';
+import { UnsentBadge } from '@/components/logs/UnsentBadge';
 import { Artwork, ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';

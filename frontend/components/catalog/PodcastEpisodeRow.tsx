@@ -1,5 +1,6 @@
 import { LogButton } from '@/components/logs/LogButton';
-import { describeLogMarks, useUnsentBadge } from '@/components/logs/LogMarks';
+import { describeLogMarks } from '@/components/logs/LogMarks';
+import { useUnsentBadge } from '@/components/logs/UnsentBadge';
 import { Badge, RatingBadge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';

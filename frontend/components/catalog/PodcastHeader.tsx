@@ -5,7 +5,7 @@ import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import type { PodcastData } from '@/hooks/queries/podcasts';
 import type { PodcastSummary } from '@/services/api/generated';
-import { formatCount, formatNumber, formatRating } from '@/utils/format';
+import { formatQuantity, formatNumber, formatRating } from '@/utils/format';
 
 import { Description } from './Description';
 
@@ -33,7 +33,7 @@ export function PodcastHeader({ podcast, summary, isLoading }: Props) {
               {summary.avg_rating !== null && <RatingBadge rating={summary.avg_rating} />}
               <Text variant="caption" color="textSecondary">
                 {summary.rating_count > 0
-                  ? formatCount(summary.rating_count, 'rating')
+                  ? formatQuantity(summary.rating_count, 'rating')
                   : 'No ratings yet'}
               </Text>
             </Row>

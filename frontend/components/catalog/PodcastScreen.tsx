@@ -67,7 +67,7 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
     );
   }
 
-  // The header gives way to the matches, which the keyboard would otherwise cover.
+  // The header is hidden during a search, because the keyboard would cover the matches below it.
   const isSearching = search.text !== '';
   const isHeaderVisible = !isScrolledPast && !isSearching;
   return (

@@ -41,7 +41,7 @@ export function ActivityRow({ item }: { item: ActivityItem }) {
               </Text>
               <Text color="textSecondary" numberOfLines={2}>
                 {event}
-              </Text>{' '}
+              </Text>
               <Row gap="xs">
                 {item.is_unread && <View style={styles.unreadDot} />}
                 <TimeAgo timestamp={item.created_at} />

@@ -1,4 +1,4 @@
-import { UserRow } from '@/components/people/PersonRow';
+import { UserRow } from '@/components/people/UserRow';
 import { Button } from '@/components/ui/Button';
 import { useBlock } from '@/hooks/queries/blocks';
 import type { UserSummary } from '@/services/api/generated';

@@ -14,7 +14,7 @@ import { useListenLater } from '@/hooks/queries/listenLater';
 import { useToday } from '@/stores/clockStore';
 import { HeadphonesIcon, SearchIcon } from '@/theme/icons';
 
-// Keeps Listen later within reach below the new episodes.
+// Limits the scrolling to Listen later, which follows the new episodes.
 const COLLAPSED_EPISODE_COUNT = 5;
 
 /** The episodes that the user has most likely just heard. A row opens the Log Editor. */

@@ -12,7 +12,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useImportConfirmation } from '@/hooks/queries/imports';
 import type { ImportDetail } from '@/services/api/generated';
 import { TriangleAlertIcon, UsersIcon } from '@/theme/icons';
-import { formatCount } from '@/utils/format';
+import { formatQuantity } from '@/utils/format';
 
 import { getPodcastTitle } from './importTexts';
 import { SkippedRowsNote } from './SkippedRowsNote';
@@ -46,7 +46,7 @@ export function ImportPreview({ detail }: { detail: ImportDetail }) {
             <Text
               role="heading"
               variant="heading"
-            >{`Found ${formatCount(detail.row_count, 'episode')} of ${formatCount(podcasts.length, 'podcast')}`}</Text>
+            >{`Found ${formatQuantity(detail.row_count, 'episode')} of ${formatQuantity(podcasts.length, 'podcast')}`}</Text>
             <SkippedRowsNote count={detail.skipped_count} />
             {detail.ignored_columns.length > 0 && (
               <Notice
@@ -76,7 +76,7 @@ export function ImportPreview({ detail }: { detail: ImportDetail }) {
             <CheckRow
               role="checkbox"
               title={getPodcastTitle(item)}
-              description={formatCount(item.row_count, 'episode')}
+              description={formatQuantity(item.row_count, 'episode')}
               checked={!excludedIds.has(item.id)}
               onPress={() => togglePodcast(item.id)}
             />
@@ -85,7 +85,7 @@ export function ImportPreview({ detail }: { detail: ImportDetail }) {
       />
       <ScreenFooter>
         <Button
-          title={`Import ${formatCount(selectedRowCount, 'episode')}`}
+          title={`Import ${formatQuantity(selectedRowCount, 'episode')}`}
           disabled={selectedRowCount === 0}
           busy={isStarting}
           onPress={() => startImport(selectedPodcasts.map((podcast) => podcast.id))}

@@ -15,7 +15,7 @@ import { getErrorMessage } from '@/services/api/errors';
 import type { ImportDetail, ImportPodcast } from '@/services/api/generated';
 import { CircleCheckIcon, ClockIcon, TriangleAlertIcon } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
-import { formatCount, formatNumber } from '@/utils/format';
+import { formatQuantity, formatNumber } from '@/utils/format';
 
 import { getPodcastTitle } from './importTexts';
 
@@ -32,7 +32,7 @@ export function ImportRun({ detail }: { detail: ImportDetail }) {
           {error ? 'Import paused' : 'Importing…'}
         </Text>
         <Meter label="Podcasts imported" value={completedCount} max={podcasts.length} />
-        <Text color="textSecondary">{`${formatNumber(completedCount)} of ${formatCount(podcasts.length, 'podcast')}. If you leave, you can resume later.`}</Text>
+        <Text color="textSecondary">{`${formatNumber(completedCount)} of ${formatQuantity(podcasts.length, 'podcast')}. If you leave, you can resume later.`}</Text>
       </Column>
       <List
         data={podcasts}
@@ -63,7 +63,7 @@ export function ImportRun({ detail }: { detail: ImportDetail }) {
 
 function PodcastProgressRow({ podcast, isActive }: { podcast: ImportPodcast; isActive: boolean }) {
   const isCompleted = podcast.status === 'completed';
-  const episodeCount = formatCount(podcast.row_count, 'episode');
+  const episodeCount = formatQuantity(podcast.row_count, 'episode');
   return (
     <ListItem>
       <Row gap="md" style={styles.row}>

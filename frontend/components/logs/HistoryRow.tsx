@@ -10,11 +10,12 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { HistoryEntry } from '@/services/logs/history';
 import { useToday } from '@/stores/clockStore';
 import { formatDate, formatDay } from '@/utils/dates';
-import { formatCount, joinDetails, joinLabels } from '@/utils/format';
+import { formatQuantity, joinDetails, joinLabels } from '@/utils/format';
 
 import { LogButton } from './LogButton';
-import { describeLogMarks, LogMarks, useUnsentBadge } from './LogMarks';
+import { describeLogMarks, LogMarks } from './LogMarks';
 import { ReviewBody } from './ReviewBody';
+import { useUnsentBadge } from './UnsentBadge';
 
 type Props = {
   entry: HistoryEntry;
@@ -34,7 +35,7 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
   const excerpt =
     isOwn &&
     joinDetails(
-      likeCount > 0 && formatCount(likeCount, 'like'),
+      likeCount > 0 && formatQuantity(likeCount, 'like'),
       entry.review?.replace(/\s+/g, ' '),
     );
 

@@ -4,14 +4,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { type LikedReview, useLike } from '@/hooks/queries/likes';
 import { ThumbsUpIcon } from '@/theme/icons';
-import { formatCount, formatNumber, joinLabels } from '@/utils/format';
+import { formatQuantity, formatNumber, joinLabels } from '@/utils/format';
 
 export function LikeButton({ review }: { review: LikedReview }) {
   const [{ is_liked, like_count }, toggleLike] = useLike(review);
   const color = is_liked ? 'accentText' : 'textTertiary';
   return (
     <Touchable
-      label={joinLabels(is_liked ? 'Unlike' : 'Like', formatCount(like_count, 'like'))}
+      label={joinLabels(is_liked ? 'Unlike' : 'Like', formatQuantity(like_count, 'like'))}
       onPress={toggleLike}
     >
       <Row gap="sm">

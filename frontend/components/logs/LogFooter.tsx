@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { EpisodeListItem } from '@/services/api/generated';
 import { PlusIcon } from '@/theme/icons';
 
-import { DraftNote } from './OwnLogCard';
+import { DraftNote } from './DraftNote';
 
 /** Keeps Log in view on an episode that the viewer has not logged. */
 export function LogFooter({ episode }: { episode: EpisodeListItem }) {

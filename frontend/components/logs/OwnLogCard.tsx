@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
-import { useHasDraft, useOutboxEntry, useViewerLog } from '@/hooks/account/useOutbox';
+import { useOutboxEntry, useViewerLog } from '@/hooks/account/useOutbox';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { EpisodeListItem } from '@/services/api/generated';
 import { isRefusal } from '@/services/offline/OutboxTable';
@@ -12,17 +12,10 @@ import { useToday } from '@/stores/clockStore';
 import { formatDay } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
 
-import { LogMarks, UnsentBadge } from './LogMarks';
+import { DraftNote } from './DraftNote';
+import { LogMarks } from './LogMarks';
+import { UnsentBadge } from './UnsentBadge';
 import { UnsentLogCard } from './UnsentLogCard';
-
-export function DraftNote({ episodeId }: { episodeId: number }) {
-  if (!useHasDraft(episodeId)) return null;
-  return (
-    <Text variant="caption" color="textSecondary" centered>
-      You have an unsaved draft
-    </Text>
-  );
-}
 
 /** The viewer's log on Episode. */
 export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {

@@ -10,7 +10,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { isRefusal, type OutboxEntry } from '@/services/offline/OutboxTable';
 import { useDependencies } from '@/services/platform/dependencies';
 
-import { LogMarks, UnsentBadge } from './LogMarks';
+import { LogMarks } from './LogMarks';
+import { UnsentBadge } from './UnsentBadge';
 
 const STATUS_EXPLANATIONS: Record<OutboxEntry['status'], string> = {
   sending: 'Sending…',

@@ -11,7 +11,7 @@ import { type FollowDirection, useFollowList } from '@/hooks/queries/follows';
 import { useProfile } from '@/hooks/queries/profiles';
 import { UsersIcon } from '@/theme/icons';
 
-import { PeoplePlaceholder, PersonRow } from './PersonRow';
+import { PeoplePlaceholder, FollowableUserRow } from './UserRow';
 
 const DIRECTION_OPTIONS: Choice<FollowDirection>[] = [
   { value: 'followers', title: 'Followers' },
@@ -47,7 +47,7 @@ export function FollowListScreen({
       <PagedList
         key={direction}
         result={users}
-        renderItem={({ item }) => <PersonRow user={item} />}
+        renderItem={({ item }) => <FollowableUserRow user={item} />}
         placeholder={<PeoplePlaceholder />}
         empty={
           <StateMessage

@@ -5,7 +5,7 @@ import { useSuggestedUsers } from '@/hooks/queries/discovery';
 import type { SuggestedUser } from '@/services/api/generated';
 
 import { FollowButton } from './FollowButton';
-import { PeoplePlaceholder, UserRow } from './PersonRow';
+import { PeoplePlaceholder, UserRow } from './UserRow';
 
 function describeReason({ reason, reason_subject }: SuggestedUser): string {
   switch (reason) {

@@ -21,7 +21,7 @@ import type { RatingComparison } from '@/services/api/generated';
 import type { ColorName } from '@/theme/colors';
 import { SparklesIcon } from '@/theme/icons';
 import { GUTTER } from '@/theme/metrics';
-import { formatCount, formatRating, joinLabels } from '@/utils/format';
+import { formatQuantity, formatRating, joinLabels } from '@/utils/format';
 
 export function TasteMatchScreen({ userId }: { userId: string }) {
   const query = useTasteMatch(userId);
@@ -31,7 +31,7 @@ export function TasteMatchScreen({ userId }: { userId: string }) {
     if (!query.data)
       return query.error ? <LoadFailure state={query} /> : <EpisodeRowsPlaceholder />;
     const { percent, shared_count, agreements, disagreements } = query.data;
-    const overlap = `You and ${handle} have both rated ${formatCount(shared_count, 'episode')}.`;
+    const overlap = `You and ${handle} have both rated ${formatQuantity(shared_count, 'episode')}.`;
     if (percent === null) {
       return (
         <StateMessage

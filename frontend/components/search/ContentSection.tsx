@@ -5,7 +5,7 @@ import { CatalogNotice } from '@/components/catalog/CatalogNotice';
 import { LoadFailureNotice } from '@/components/ui/LoadFailure';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { ListResult } from '@/hooks/queries/queryHelpers';
-import { getErrorKind } from '@/services/api/errors';
+import { isOnlineFailure } from '@/services/api/errors';
 
 type Props<TItem> = {
   title: string;
@@ -24,7 +24,7 @@ export function ContentSection<TItem>({
   children,
 }: Props<TItem>) {
   const { items, error, isCatalogUnavailable } = result;
-  const hasRefreshFailed = error !== null && getErrorKind(error) !== 'offline';
+  const hasRefreshFailed = isOnlineFailure(error);
   if (items?.length === 0 && !isCatalogUnavailable && !hasRefreshFailed) return null;
   return (
     <View role="region" aria-label={title}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { TextButton } from '@/components/ui/TextButton';
 
-/** Shows the first `collapsedCount` rows, so that the next section stays within reach. */
+/** Shows the first `collapsedCount` rows, so that the next section needs little scrolling. */
 export function ExpandableRows({
   collapsedCount,
   children,

@@ -1,4 +1,4 @@
-import { PeoplePlaceholder, PersonRow } from '@/components/people/PersonRow';
+import { PeoplePlaceholder, FollowableUserRow } from '@/components/people/UserRow';
 import { NothingFound } from '@/components/ui/NothingFound';
 import { PagedList } from '@/components/ui/PagedList';
 import { useUserSearch } from '@/hooks/queries/search';
@@ -7,7 +7,7 @@ export function PeopleResults({ query }: { query: string }) {
   return (
     <PagedList
       result={useUserSearch(query)}
-      renderItem={({ item }) => <PersonRow user={item} />}
+      renderItem={({ item }) => <FollowableUserRow user={item} />}
       placeholder={<PeoplePlaceholder />}
       empty={<NothingFound description="Nobody has that handle or name." />}
     />

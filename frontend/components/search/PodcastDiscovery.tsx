@@ -13,7 +13,7 @@ import { useRecentlyLogged } from '@/hooks/queries/feed';
 import { combineLoadStates } from '@/hooks/queries/queryHelpers';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { CompassIcon } from '@/theme/icons';
-import { formatCount, formatStarRating, joinDetails } from '@/utils/format';
+import { formatQuantity, formatStarRating, joinDetails } from '@/utils/format';
 
 import { ContentSection } from './ContentSection';
 import { CoverCard, CoverCarousel, CoverCarouselPlaceholder } from './CoverCarousel';
@@ -90,7 +90,7 @@ export function PodcastDiscovery() {
                 subject={episode}
                 caption={joinDetails(
                   formatStarRating(episode.avg_rating),
-                  formatCount(episode.rating_count, 'rating'),
+                  formatQuantity(episode.rating_count, 'rating'),
                 )}
                 onPress={() => openEpisode(episode)}
               />

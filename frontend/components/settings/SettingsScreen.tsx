@@ -11,7 +11,7 @@ import { RowGroup } from '@/components/ui/Panel';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { type Choice, SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { PODCAST_INDEX_URL } from '@/config/links';
+import { getLegalPageUrl, PODCAST_INDEX_URL } from '@/config/links';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useExport } from '@/hooks/queries/exports';
 import { useDependencies } from '@/services/platform/dependencies';
@@ -121,19 +121,19 @@ export function SettingsScreen() {
             icon={FileTextIcon}
             title="Terms"
             trailing={EXTERNAL_LINK_ICON}
-            onPress={() => openLink(`${apiUrl}/terms`)}
+            onPress={() => openLink(getLegalPageUrl(apiUrl, 'terms'))}
           />
           <MenuRow
             icon={ShieldIcon}
             title="Privacy Policy"
             trailing={EXTERNAL_LINK_ICON}
-            onPress={() => openLink(`${apiUrl}/privacy`)}
+            onPress={() => openLink(getLegalPageUrl(apiUrl, 'privacy'))}
           />
           <MenuRow
             icon={UserIcon}
             title="About account deletion"
             trailing={EXTERNAL_LINK_ICON}
-            onPress={() => openLink(`${apiUrl}/account-deletion`)}
+            onPress={() => openLink(getLegalPageUrl(apiUrl, 'account-deletion'))}
           />
         </SettingsGroup>
         <Text

@@ -10,7 +10,7 @@ import { useIsOffline } from '@/stores/connectivityStore';
 import { ChevronRightIcon, CloudOffIcon } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
-import { formatCount } from '@/utils/format';
+import { formatQuantity } from '@/utils/format';
 
 /** Says when the app is offline, and links to the logs that have not reached the server. */
 export function SyncBanner() {
@@ -24,8 +24,8 @@ export function SyncBanner() {
   const color = refusedCount > 0 ? 'error' : 'warning';
   const summary =
     refusedCount > 0
-      ? `${formatCount(refusedCount, 'log')} couldn’t be saved`
-      : `${formatCount(unsentEntries.length, 'log')} to send`;
+      ? `${formatQuantity(refusedCount, 'log')} couldn’t be saved`
+      : `${formatQuantity(unsentEntries.length, 'log')} to send`;
   return (
     <Row aria-live="polite" gap="lg" gutter style={styles.banner}>
       {isOffline && (

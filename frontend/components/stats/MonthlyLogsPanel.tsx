@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { MonthStats } from '@/services/api/generated';
-import { formatCount, formatNumber, joinLabels } from '@/utils/format';
+import { formatQuantity, formatNumber, joinLabels } from '@/utils/format';
 
 import { BarChart } from './BarChart';
 import { CHART_HEIGHT, ChartPanel, formatMonthName, MonthAxis } from './ChartPanel';
@@ -10,7 +10,7 @@ export function MonthlyLogsPanel({ months }: { months: MonthStats[] }) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const counts = months.map((month) => month.log_count);
   const descriptions = months.map(
-    (month) => `${formatMonthName(month)}: ${formatCount(month.log_count, 'log')}`,
+    (month) => `${formatMonthName(month)}: ${formatQuantity(month.log_count, 'log')}`,
   );
   const total = counts.reduce((sum, count) => sum + count, 0);
   return (

@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { MAX_RATING, MIN_RATING } from '@/services/api/limits';
 import { getBucketIndex, getBucketRating } from '@/services/logs/ratings';
-import { formatCount, formatRating, joinLabels } from '@/utils/format';
+import { formatQuantity, formatRating, joinLabels } from '@/utils/format';
 
 import { BarChart } from './BarChart';
 
@@ -17,7 +17,7 @@ export function RatingDistribution({ buckets, height, ownRating = null }: Props)
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   function describeBucket(index: number): string {
-    return `${formatCount(buckets[index] ?? 0, 'rating')} of ${formatRating(getBucketRating(index))}`;
+    return `${formatQuantity(buckets[index] ?? 0, 'rating')} of ${formatRating(getBucketRating(index))}`;
   }
 
   const counts = joinLabels(...buckets.map((count, index) => count > 0 && describeBucket(index)));

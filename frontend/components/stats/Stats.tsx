@@ -9,7 +9,7 @@ import { TotalTile } from '@/components/ui/TotalTile';
 import { useStats } from '@/hooks/queries/stats';
 import { ChartColumnIcon, ClockIcon, HeadphonesIcon, PodcastIcon } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
-import { formatCount, pluralizeNoun } from '@/utils/format';
+import { formatQuantity, pluralizeNoun } from '@/utils/format';
 
 import { CHART_HEIGHT, ChartPanel } from './ChartPanel';
 import { MonthlyLogsPanel } from './MonthlyLogsPanel';
@@ -60,7 +60,7 @@ export function Stats({ userId, isOwn }: { userId: string; isOwn: boolean }) {
       <RatingTrendPanel months={stats.months} overallAverage={stats.avg_rating} />
       <ChartPanel
         title={isOwn ? 'Your ratings' : 'Their ratings'}
-        caption={formatCount(ratingCount, 'rating')}
+        caption={formatQuantity(ratingCount, 'rating')}
       >
         <RatingDistribution buckets={stats.buckets} height={CHART_HEIGHT} />
       </ChartPanel>

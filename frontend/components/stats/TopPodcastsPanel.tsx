@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { TopPodcast } from '@/services/api/generated';
 import { spacing } from '@/theme/metrics';
-import { formatCount, joinLabels } from '@/utils/format';
+import { formatQuantity, joinLabels } from '@/utils/format';
 
 import { ChartPanel } from './ChartPanel';
 
@@ -19,7 +19,7 @@ export function TopPodcastsPanel({ podcasts }: { podcasts: TopPodcast[] }) {
   return (
     <ChartPanel title="Top podcasts">
       {podcasts.slice(0, TOP_PODCAST_COUNT).map((podcast, index) => {
-        const logCount = formatCount(podcast.log_count, 'log');
+        const logCount = formatQuantity(podcast.log_count, 'log');
         return (
           <Touchable
             key={podcast.id}

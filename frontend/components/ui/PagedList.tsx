@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState 
 import { StyleSheet, View } from 'react-native';
 
 import type { PagedResult } from '@/hooks/queries/queryHelpers';
-import { getErrorKind } from '@/services/api/errors';
+import { isOnlineFailure } from '@/services/api/errors';
 import { spacing } from '@/theme/metrics';
 
 import { List } from './List';
@@ -44,9 +44,7 @@ export function PagedList<TItem extends { id: string | number }>({
     if (needsNextPage) fetchNextPage();
   }, [needsNextPage]);
 
-  // The Offline banner already explains a refresh that failed offline.
-  const hasRefreshFailed =
-    Boolean(items && error) && !isNextPageError && getErrorKind(error) !== 'offline';
+  const hasRefreshFailed = items !== undefined && !isNextPageError && isOnlineFailure(error);
 
   function renderEmptyState() {
     if (items) return empty;

@@ -24,7 +24,7 @@ export type SceneContext = {
 };
 
 /** Brings one screen into one state. */
-export type Scene = (context: SceneContext) => Promise<void>;
+type Scene = (context: SceneContext) => Promise<void>;
 export type Scenes = Record<string, Scene>;
 
 export const test = base.extend<{ sceneContext: SceneContext }>({

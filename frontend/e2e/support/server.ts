@@ -9,7 +9,7 @@ import { expect } from '@playwright/test';
 const BACKEND_DIRECTORY = path.join(__dirname, '../../../backend');
 const STARTUP_TIMEOUT_MS = 50_000;
 
-export type CatalogFault = 'none' | 'delay' | 'error' | 'rate_limit';
+type CatalogFault = 'none' | 'delay' | 'error' | 'rate_limit';
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
 
 async function findFreePort(): Promise<number> {
@@ -34,7 +34,7 @@ export async function startDevServer(...extraArguments: string[]) {
   );
   createInterface(serverProcess.stderr).on('line', (line) => {
     // Tests cause catalog outages, which the server logs as warnings.
-if (!/INFO|WARNING.*Podcast Index/.test(line)) console.error(`Server: ${line}`);
+    if (!/INFO|WARNING.*Podcast Index/.test(line)) console.error(`Server: ${line}`);
   });
   const exit = once(serverProcess, 'exit');
   // Also stops the server after a start-up timeout, when no fixture teardown runs.

@@ -9,12 +9,12 @@ import type { TestUser } from './users';
 
 export const test = base.extend<{
   /** A new user whom `user` follows. */
-  friend: TestUser;
+  followee: TestUser;
 }>({
-  async friend({ user, createUser }, provide) {
-    const friend = await createUser();
-    await addFollow(user, friend);
-    await provide(friend);
+  async followee({ user, createUser }, provide) {
+    const followee = await createUser();
+    await addFollow(user, followee);
+    await provide(followee);
   },
 });
 

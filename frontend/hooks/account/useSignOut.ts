@@ -1,7 +1,7 @@
 import { signOut } from '@/services/api/generated';
 import { useDependencies } from '@/services/platform/dependencies';
 import { getSession, setSession } from '@/stores/sessionStore';
-import { formatCount } from '@/utils/format';
+import { formatQuantity } from '@/utils/format';
 
 import { useAccount } from './useAccount';
 
@@ -21,7 +21,7 @@ export function useSignOut(): () => Promise<void> {
       title: 'Sign out?',
       message:
         unsentCount > 0
-          ? `You have ${formatCount(unsentCount, 'pending log')}. Signing out now deletes what hasn’t been sent.`
+          ? `You have ${formatQuantity(unsentCount, 'pending log')}. Signing out now deletes what hasn’t been sent.`
           : 'Your logs stay in your account. Unsaved drafts are removed from this phone.',
       confirmTitle: 'Sign out',
     });

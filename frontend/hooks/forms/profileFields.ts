@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { HANDLE_PATTERN, MAX_HANDLE_LENGTH, MIN_HANDLE_LENGTH } from '@/services/api/limits';
 
-export const HANDLE_RULE = `Use ${MIN_HANDLE_LENGTH}–${MAX_HANDLE_LENGTH} characters: lowercase a–z, 0–9 and underscore.`;
+const HANDLE_RULE = `Use ${MIN_HANDLE_LENGTH}–${MAX_HANDLE_LENGTH} characters: lowercase a–z, 0–9 and underscore.`;
 
 export const handleSchema = z
   .string()

@@ -96,7 +96,7 @@ function showPage(queryClient: QueryClient, page: Page<LogEntry>): void {
 }
 
 /** Replaces the rows on screen with the server's first page. A failure leaves them as they are. */
-export async function refreshFeed(queryClient: QueryClient): Promise<void> {
+async function showLatestEntries(queryClient: QueryClient): Promise<void> {
   const { queryKey } = LATEST_PAGE_QUERY;
   await queryClient.cancelQueries({ queryKey });
   await queryClient.prefetchQuery(LATEST_PAGE_QUERY);
@@ -108,7 +108,7 @@ export async function refreshFeed(queryClient: QueryClient): Promise<void> {
 export function checkForNewEntries(queryClient: QueryClient): void {
   const filters = { queryKey: LATEST_PAGE_QUERY.queryKey };
   const refetchLatestPage = () => queryClient.invalidateQueries(filters, { cancelRefetch: false });
-  // A running request may predate the change. Restarting it would starve the pill in a burst.
+  // A running request may predate the change. Restarting it on each event of a burst would let none finish.
   if (queryClient.isFetching(filters)) void refetchLatestPage().then(refetchLatestPage);
   else void refetchLatestPage();
 }
@@ -116,7 +116,7 @@ export function checkForNewEntries(queryClient: QueryClient): void {
 /** A reader who is past the first page keeps their position and gets the pill instead. */
 export function showFolloweeEntries(queryClient: QueryClient): void {
   if (getShownPages(queryClient).length > 1) checkForNewEntries(queryClient);
-  else void refreshFeed(queryClient);
+  else void showLatestEntries(queryClient);
 }
 
 export function removeFeedEntries(
@@ -178,8 +178,8 @@ export function useFeed() {
     list: {
       ...shownFeed,
       error: shownFeed.error ?? (shownFeed.items ? latestPageError : null),
-      refetch: () => refreshFeed(queryClient),
-      refreshList: () => refreshFeed(queryClient),
+      refetch: () => showLatestEntries(queryClient),
+      refreshList: () => showLatestEntries(queryClient),
     },
     newEntryCount: newEntries.length,
     /** The whole first page is new, so later pages may hold more new entries. */

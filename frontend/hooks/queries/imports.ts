@@ -16,7 +16,7 @@ import {
 import { isRefetchable } from '@/services/api/queryClient';
 import { useDependencies } from '@/services/platform/dependencies';
 import { showToast } from '@/services/platform/toasts';
-import { formatCount, joinDetails } from '@/utils/format';
+import { formatQuantity, joinDetails } from '@/utils/format';
 
 import { createPagedQuery, createQuery, usePagedQuery } from './queryHelpers';
 
@@ -124,7 +124,7 @@ export function usePodcastSkipping({ id, podcasts }: ImportDetail) {
   async function skipPodcasts() {
     const pendingCount = podcasts.filter((podcast) => podcast.status === 'pending').length;
     const isConfirmed = await confirmAction({
-      title: `Finish without ${formatCount(pendingCount, 'podcast')}?`,
+      title: `Finish without ${formatQuantity(pendingCount, 'podcast')}?`,
       message: 'To add the skipped episodes later, import the same file again.',
       confirmTitle: 'Finish',
     });
@@ -147,8 +147,8 @@ export function useImportRemoval({ id, status }: ImportDetail) {
       showToast(
         'success',
         joinDetails(
-          `Removed ${formatCount(removed_count, 'log')}`,
-          kept_count > 0 && `Kept ${formatCount(kept_count, 'edited log')}`,
+          `Removed ${formatQuantity(removed_count, 'log')}`,
+          kept_count > 0 && `Kept ${formatQuantity(kept_count, 'edited log')}`,
         ),
       );
     },

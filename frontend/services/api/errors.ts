@@ -31,14 +31,19 @@ export function getErrorKind(error: unknown): ErrorKind {
   return status === 404 ? 'notFound' : 'refused';
 }
 
+/** A request that failed offline needs no message of its own beside the Offline banner. */
+export function isOnlineFailure(error: Error | null): boolean {
+  return error !== null && getErrorKind(error) !== 'offline';
+}
+
 export function getRetryAfterMs(error: unknown): number | undefined {
   const seconds = isAxiosError(error) ? Number(error.response?.headers['retry-after']) : NaN;
   return seconds > 0 ? seconds * 1000 : undefined;
 }
 
-export const CATALOG_UNAVAILABLE_MESSAGE = 'Catalog unavailable, retry';
+const CATALOG_UNAVAILABLE_MESSAGE = 'Catalog unavailable, retry';
 
-export type ErrorDescription = { title: string; description: string };
+type ErrorDescription = { title: string; description: string };
 
 export const ERROR_DESCRIPTIONS: Record<ErrorKind, ErrorDescription> = {
   offline: {

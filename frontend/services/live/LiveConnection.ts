@@ -1,10 +1,9 @@
 import type { LiveEvent } from '@/services/api/generated';
-import { getBackoffDelay } from '@/utils/async';
+import { computeRetryDelayMs } from '@/utils/async';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
-const BASE_RECONNECT_DELAY_MS = 1000;
-const MAX_RECONNECT_DELAY_MS = 30_000;
+const RECONNECT_POLICY = { firstDelayMs: 1000, maxDelayMs: 30_000 };
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 type LiveConnectionOptions = {
@@ -74,11 +73,7 @@ export class LiveConnection {
 
   private scheduleReconnect(): void {
     this.disconnect();
-    const delayMs = getBackoffDelay(
-      this.failureCount,
-      BASE_RECONNECT_DELAY_MS,
-      MAX_RECONNECT_DELAY_MS,
-    );
+    const delayMs = computeRetryDelayMs(RECONNECT_POLICY, this.failureCount);
     this.failureCount += 1;
     this.setTimer(() => this.connect(), delayMs);
   }

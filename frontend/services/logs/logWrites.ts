@@ -1,6 +1,6 @@
 import type { EpisodeListItem, LogRecord, LogWrite } from '@/services/api/generated';
 
-export type LogField = NonNullable<LogWrite['unchanged_fields']>[number];
+type LogField = NonNullable<LogWrite['unchanged_fields']>[number];
 
 /** The fields of a log that exist before the server has stored it. */
 export type LogValues = Pick<LogRecord, LogField | 'id' | 'created_at'>;

@@ -5,7 +5,7 @@ import type { LogFormValues } from '@/services/logs/logForm';
 import type { Database } from './databases';
 
 /** The fields that the user changed in the Log Editor and has not saved. */
-export type Draft = Partial<LogFormValues>;
+type Draft = Partial<LogFormValues>;
 
 /** One account's drafts, by episode id. */
 export class Drafts {

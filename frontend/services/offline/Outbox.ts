@@ -3,13 +3,12 @@ import { createStore } from 'zustand';
 import { getErrorKind, getRetryAfterMs } from '@/services/api/errors';
 import type { EpisodeListItem, LogRecord, LogWrite } from '@/services/api/generated';
 import { mergeLogWrites } from '@/services/logs/logWrites';
-import { getBackoffDelay, TaskQueue } from '@/utils/async';
+import { computeRetryDelayMs, TaskQueue } from '@/utils/async';
 
 import { isRefusal, type OutboxEntry, type OutboxTable } from './OutboxTable';
 
 const PENDING_BADGE_DELAY_MS = 3000;
-const BASE_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const RETRY_POLICY = { firstDelayMs: 2000, maxDelayMs: 60_000 };
 
 /** Stores every log write before it is sent, and retries it until the server answers. */
 export class Outbox {
@@ -138,7 +137,7 @@ export class Outbox {
       this.retryCount = 0;
       return;
     }
-    const backoffMs = getBackoffDelay(this.retryCount, BASE_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+    const backoffMs = computeRetryDelayMs(RETRY_POLICY, this.retryCount);
     const delayMs = Math.max(backoffMs, this.rateLimitedUntil - Date.now());
     this.retryCount += 1;
     this.retryTimer = setTimeout(() => void this.flushEntries(), delayMs);

@@ -2,7 +2,7 @@ import type { EpisodeListItem, LogWrite } from '@/services/api/generated';
 
 import type { Database } from './databases';
 
-export type Refusal = 'notFound' | 'refused';
+type Refusal = 'notFound' | 'refused';
 
 /** The one unsent write of an episode. */
 export type OutboxEntry = {

@@ -1,6 +1,6 @@
 import { Alert } from 'react-native';
 
-export type Confirmation = {
+type Confirmation = {
   title: string;
   message: string;
   confirmTitle: string;

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export type SharedFile = { name: string; mimeType: string; content: ArrayBuffer };
+type SharedFile = { name: string; mimeType: string; content: ArrayBuffer };
 
 const SHARED_DIRECTORY_NAME = 'exports';
 

@@ -1,15 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, getHeading, getText } from '../../support/locators';
+import { signInWithNewAccount } from '../../support/onboarding';
 import { scrollToElement, waitUntilLoaded } from '../rendering';
 import { failRequests, overrideFields } from '../responses';
 import { openScreen, type Scenes } from '../sceneContext';
-
-async function signInWithNewAccount(page: Page): Promise<void> {
-  await page.goto('/');
-  await getButton(page, 'Continue with Google').click();
-  await getButton(page, /^New account/).click();
-}
 
 async function enterHandle(page: Page, handle: string): Promise<void> {
   await signInWithNewAccount(page);

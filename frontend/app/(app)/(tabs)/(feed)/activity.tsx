@@ -1,5 +1,5 @@
 import { ActivityRow } from '@/components/community/ActivityRow';
-import { PeoplePlaceholder } from '@/components/people/PersonRow';
+import { PeoplePlaceholder } from '@/components/people/UserRow';
 import { FIND_PEOPLE_ACTION } from '@/components/search/searchActions';
 import { Screen } from '@/components/shell/Screen';
 import { PagedList } from '@/components/ui/PagedList';

@@ -1,5 +1,5 @@
 import { BlockedUserRow } from '@/components/community/BlockedUserRow';
-import { PeoplePlaceholder } from '@/components/people/PersonRow';
+import { PeoplePlaceholder } from '@/components/people/UserRow';
 import { Screen } from '@/components/shell/Screen';
 import { PagedList } from '@/components/ui/PagedList';
 import { StateMessage } from '@/components/ui/StateMessage';

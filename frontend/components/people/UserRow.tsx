@@ -39,7 +39,7 @@ export function UserRow({ user, note, action }: Props) {
 }
 
 /** A user with a Follow button. */
-export function PersonRow({ user }: { user: UserListItem }) {
+export function FollowableUserRow({ user }: { user: UserListItem }) {
   return <UserRow user={user} action={<FollowButton user={user} />} />;
 }
 

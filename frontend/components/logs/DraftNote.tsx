@@ -1,0 +1,11 @@
+import { Text } from '@/components/ui/Text';
+import { useHasDraft } from '@/hooks/account/useOutbox';
+
+export function DraftNote({ episodeId }: { episodeId: number }) {
+  if (!useHasDraft(episodeId)) return null;
+  return (
+    <Text variant="caption" color="textSecondary" centered>
+      You have an unsaved draft
+    </Text>
+  );
+}
