@@ -22,7 +22,7 @@ export function CommunityRating({ summary, ownRating }: Props) {
   const { avg_rating, rating_count, buckets, followed_avg_rating, followed_rating_count } = summary;
   return (
     <RowGroup role="region" aria-label="Community rating">
-      <Row gap="md" style={styles.community}>
+      <Row gap={rating_count > 0 ? 'md' : 'xl'} style={styles.community}>
         <Column style={styles.average}>
           {avg_rating === null ? (
             <Column style={styles.star}>

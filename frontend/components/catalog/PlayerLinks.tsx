@@ -5,7 +5,6 @@ import { Row } from '@/components/ui/Layout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { getPlayerLinks } from '@/config/links';
 import { openLink } from '@/services/platform/links';
-import { ExternalLinkIcon } from '@/theme/icons';
 
 export function PlayerLinks({ itunesId }: { itunesId: number }) {
   return (
@@ -17,7 +16,6 @@ export function PlayerLinks({ itunesId }: { itunesId: number }) {
             <Chip
               key={name}
               role="link"
-              icon={ExternalLinkIcon}
               title={name}
               label={`Open in ${name}`}
               onPress={() => openLink(url)}

@@ -20,7 +20,7 @@ import { useUnsentBadge } from './UnsentBadge';
 type Props = {
   entry: HistoryEntry;
   isOwn: boolean;
-  /** Under a month's heading, the day leads the row. Otherwise the date is in the caption. */
+  /** Leads the row with the day. Otherwise the date is in the caption. */
   hasDayColumn?: boolean;
 };
 

@@ -112,7 +112,7 @@ export function HistoryScreen({ userId }: { userId: string }) {
             {isSortedByDate && getMonthKey(item) !== getMonthKey(history.items?.[index - 1]) && (
               <SectionLabel title={formatDate(item.listened_on, 'MMMM yyyy')} />
             )}
-            <HistoryRow entry={item} isOwn={isOwn} hasDayColumn={isSortedByDate} />
+            <HistoryRow entry={item} isOwn={isOwn} hasDayColumn={isOwn && isSortedByDate} />
           </>
         )}
       />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +20,8 @@ export function RatingDistribution({ buckets, height, ownRating = null }: Props)
     return `${formatQuantity(buckets[index] ?? 0, 'rating')} of ${formatRating(getBucketRating(index))}`;
   }
 
+  // Deferred, so that a saved log shows before its chart is redrawn.
+  const markedRating = useDeferredValue(ownRating);
   const counts = joinLabels(...buckets.map((count, index) => count > 0 && describeBucket(index)));
   return (
     <Column gap="xs">
@@ -27,7 +29,7 @@ export function RatingDistribution({ buckets, height, ownRating = null }: Props)
         values={buckets}
         height={height}
         summary={`Rating distribution: ${counts || 'empty'}`}
-        markedIndex={ownRating === null ? null : getBucketIndex(ownRating)}
+        markedIndex={markedRating === null ? null : getBucketIndex(markedRating)}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />

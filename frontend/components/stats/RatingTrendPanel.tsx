@@ -6,7 +6,7 @@ import { VictoryLine, VictoryScatter } from 'victory-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { MonthStats } from '@/services/api/generated';
-import { MAX_RATING } from '@/services/api/limits';
+import { MAX_RATING, MIN_RATING } from '@/services/api/limits';
 import { useTheme } from '@/theme/theme';
 import { textVariants } from '@/theme/typography';
 import { formatRating, joinLabels } from '@/utils/format';
@@ -20,7 +20,8 @@ const VERTICAL_PADDING = textVariants.small.lineHeight / 2;
 
 /** Whole ratings that enclose `averages`. The minimum span keeps a small change looking small. */
 function getAxisRange(averages: number[]): [number, number] {
-  const low = Math.min(Math.floor(Math.min(...averages)), MAX_RATING - MIN_AXIS_SPAN);
+  const belowLowest = Math.max(MIN_RATING, Math.ceil(Math.min(...averages)) - 1);
+  const low = Math.min(belowLowest, MAX_RATING - MIN_AXIS_SPAN);
   const high = Math.max(Math.ceil(Math.max(...averages)), low + MIN_AXIS_SPAN);
   return [low, high];
 }

@@ -12,6 +12,7 @@ import { Outbox } from '@/services/offline/Outbox';
 import { type OutboxEntry, OutboxTable } from '@/services/offline/OutboxTable';
 import { QueryPersister } from '@/services/offline/QueryPersister';
 import { useDependencies } from '@/services/platform/dependencies';
+import { durations } from '@/theme/metrics';
 
 import { sendLogWrite } from './sendLogWrite';
 import type { Account } from './useAccount';
@@ -49,6 +50,9 @@ async function openAccount(
   }
 
   async function sendWrite(entry: OutboxEntry) {
+    // A response updates most cached lists, which would slow the editor's closing animation.
+    if (entry.status === 'sending')
+      await new Promise((resolve) => setTimeout(resolve, durations.slow));
     const log = await sendLogWrite(queryClient, userId, entry);
     // The entry is deleted next, which leaves the cache with the phone's only copy of the log.
     saveCache();
