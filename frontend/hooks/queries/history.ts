@@ -1,9 +1,16 @@
-import { type QueryClient, type QueryKey, useQuery } from '@tanstack/react-query';
+import {
+  type Query,
+  type QueryClient,
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useUnsentChanges } from '@/hooks/account/useOutbox';
-import { getErrorKind } from '@/services/api/errors';
 import { listLogYears, listUserLogs } from '@/services/api/generated';
-import { flattenPages, type Page, type PagedData } from '@/services/api/pages';
+import { flattenPages, type Page, type PagedData, truncatePages } from '@/services/api/pages';
+import { isRefetchable } from '@/services/api/queryClient';
 import {
   applyChangeToHistory,
   filterHistory,
@@ -12,6 +19,7 @@ import {
   type HistoryFilter,
 } from '@/services/logs/history';
 import type { LogChange } from '@/services/logs/logWrites';
+import { useIsOffline } from '@/stores/connectivityStore';
 
 import { getUserKey } from './profiles';
 import {
@@ -55,8 +63,17 @@ export function useHistory(userId: string, filter: HistoryFilter): PagedResult<H
 export function useFilteredHistory(userId: string, filter: HistoryFilter) {
   const history = useHistory(userId, filter);
   const recent = useHistory(userId, RECENT_FILTER);
-  if (history.items || !recent.items || getErrorKind(history.error) !== 'offline')
-    return { ...history, isPartial: false };
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+
+  // The profile keeps observing this query, so its extra pages would otherwise stay loaded.
+  useEffect(() => {
+    const { queryKey } = createHistoryQuery(userId, RECENT_FILTER);
+    const filters = { queryKey, exact: true, predicate: (query: Query) => !isRefetchable(query) };
+    return () => void queryClient.setQueriesData(filters, truncatePages, { updatedAt: 0 });
+  }, [queryClient, userId]);
+
+  if (history.items || !recent.items || !isOffline) return { ...history, isPartial: false };
   return { ...history, items: filterHistory(recent.items, filter), isPartial: recent.hasNextPage };
 }
 

@@ -2,7 +2,7 @@ import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { mapObjects } from '@/utils/mapObjects';
 
-import { getErrorKind, getRetryAfterMs } from './errors';
+import { getErrorBody, getErrorKind, getRetryAfterMs } from './errors';
 import { exceedsRetainedPages, truncatePages } from './pages';
 
 /** Whether a query is persisted: never, until newer ones evict it, or always. */
@@ -33,7 +33,9 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({
       // The data of a deleted or hidden user must not stay readable from the cache.
       onError(error, query) {
-        if (getErrorKind(error) === 'notFound') query.setState({ data: undefined });
+        const isUnknownUser =
+          getErrorKind(error) === 'notFound' && getErrorBody(error)?.field === 'user_id';
+        if (isUnknownUser) query.setState({ data: undefined });
       },
     }),
     defaultOptions: {
@@ -52,7 +54,7 @@ export function createQueryClient(): QueryClient {
     },
   });
   queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (type === 'observerRemoved' && !isRefetchable(query)) {
+    if (type === 'observerRemoved' && query.getObserversCount() === 0 && !isRefetchable(query)) {
       query.setState({ data: truncatePages(query.state.data) });
     }
   });
