@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Artwork } from '@/components/ui/Artwork';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -7,9 +9,11 @@ import type { EpisodeListItem } from '@/services/api/generated';
 export function EpisodeTitles({
   episode,
   caption = '',
+  children,
 }: {
   episode: EpisodeListItem;
   caption?: string;
+  children?: ReactNode;
 }) {
   return (
     <Column fill>
@@ -24,6 +28,7 @@ export function EpisodeTitles({
           {caption}
         </Text>
       )}
+      {children}
     </Column>
   );
 }

@@ -47,6 +47,7 @@ export function ImportRun({ detail }: { detail: ImportDetail }) {
             icon={TriangleAlertIcon}
             tone="warning"
             message={getErrorMessage('Your progress is saved', error)}
+            compact
           />
           <Button title="Resume import" disabled={isSkipping} onPress={resumeImport} />
           <Button

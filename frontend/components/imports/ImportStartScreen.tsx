@@ -32,10 +32,10 @@ export function ImportStartScreen() {
   return (
     <Screen title="Import history">
       <PagedList
-        result={imports}
-        placeholder={<RowsPlaceholder count={1} />}
-        empty={null}
-        header={!imports.items?.length && <ImportInstructions />}
+        // The instructions do not depend on the list, so they show while it loads or has failed.
+        result={{ ...imports, items: imports.items ?? [] }}
+        header={!imports.items && !imports.error && <RowsPlaceholder count={1} />}
+        empty={<ImportInstructions />}
         footer={
           <>
             <SectionLabel title="New import" />
@@ -50,7 +50,9 @@ export function ImportStartScreen() {
         )}
       />
       <ScreenFooter>
-        {errorMessage && <Notice icon={CircleAlertIcon} tone="error" message={errorMessage} />}
+        {errorMessage && (
+          <Notice icon={CircleAlertIcon} tone="error" message={errorMessage} compact />
+        )}
         {sentPercent !== null && <UploadProgress percent={sentPercent} />}
         <Button title="Choose a file" icon={UploadIcon} busy={isUploading} onPress={uploadFile} />
       </ScreenFooter>
@@ -60,7 +62,7 @@ export function ImportStartScreen() {
 
 function ImportInstructions() {
   return (
-    <Column gap="lg" gutter>
+    <Column gap="lg" gutter style={styles.instructions}>
       <Text color="textSecondary">
         Bring in what you’ve already heard. You’ll see a preview before anything is logged.
       </Text>
@@ -115,4 +117,7 @@ function PastImportRow({ summary }: { summary: ImportSummary }) {
   );
 }
 
-const styles = StyleSheet.create({ source: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  instructions: { paddingTop: spacing.sm },
+  source: { paddingVertical: spacing.md },
+});

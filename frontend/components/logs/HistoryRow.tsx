@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { EpisodeTitles } from '@/components/catalog/EpisodeTitles';
 import { Artwork } from '@/components/ui/Artwork';
 import { Badge } from '@/components/ui/Badge';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { HistoryEntry } from '@/services/logs/history';
 import { useToday } from '@/stores/clockStore';
+import { spacing } from '@/theme/metrics';
 import { formatDate, formatDay } from '@/utils/dates';
 import { formatQuantity, joinDetails, joinLabels } from '@/utils/format';
 
@@ -67,10 +68,17 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
         </Column>
       )}
       <Artwork subject={episode} size={hasDayColumn ? 'compact' : 'row'} />
-      <EpisodeTitles episode={episode} caption={joinDetails(!hasDayColumn && day, excerpt)} />
-      {badge ? <Badge {...badge} /> : <LogMarks log={entry} isStacked />}
+      <EpisodeTitles episode={episode} caption={joinDetails(!hasDayColumn && day, excerpt)}>
+        {/* Beside the viewer's log button, another person's rating would read as the viewer's. */}
+        {!isOwn && (
+          <Row style={styles.marks}>
+            <LogMarks log={entry} />
+          </Row>
+        )}
+      </EpisodeTitles>
+      {isOwn && (badge ? <Badge {...badge} /> : <LogMarks log={entry} isStacked />)}
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ day: { minWidth: 30 } });
+const styles = StyleSheet.create({ marks: { marginTop: spacing.xs }, day: { minWidth: 30 } });

@@ -3,19 +3,30 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useProfileForm } from '@/hooks/forms/useProfileForm';
 import type { UserProfile } from '@/services/api/generated';
 import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH } from '@/services/api/limits';
+import { useIsOffline } from '@/stores/connectivityStore';
+import { CloudOffIcon } from '@/theme/icons';
 
 export function EditProfileForm({ profile }: { profile: UserProfile }) {
   const { control, canSave, isSaving, saveProfile } = useProfileForm(profile);
+  const isOffline = useIsOffline();
   return (
     <FormLayout
       submitButton={
         <Button title="Save" disabled={!canSave} busy={isSaving} onPress={saveProfile} />
       }
     >
+      {isOffline && (
+        <Notice
+          icon={CloudOffIcon}
+          tone="neutral"
+          message="Saving your profile needs a connection."
+        />
+      )}
       <Column align="center" gap="sm">
         <Avatar user={profile} size="large" />
         <Text color="textTertiary">{`@${profile.handle}`}</Text>

@@ -12,18 +12,21 @@ import {
 import { useRecentlyLogged } from '@/hooks/queries/feed';
 import { combineLoadStates } from '@/hooks/queries/queryHelpers';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsOffline } from '@/stores/connectivityStore';
 import { CompassIcon } from '@/theme/icons';
 import { formatQuantity, formatStarRating, joinDetails } from '@/utils/format';
 
 import { ContentSection } from './ContentSection';
 import { CoverCard, CoverCarousel, CoverCarouselPlaceholder } from './CoverCarousel';
 import { ExpandableRows } from './ExpandableRows';
+import { OfflineSearchMessage, OfflineSearchNotice } from './OfflineSearch';
 
 const COLLAPSED_EPISODE_COUNT = 3;
 
 /** What Search shows before the user types. */
 export function PodcastDiscovery() {
   const { openEpisode, openPodcast } = useAppNavigation();
+  const isOffline = useIsOffline();
   const recentlyLogged = useRecentlyLogged();
   const newEpisodes = useNewEpisodes();
   const topRated = useTopRatedEpisodes();
@@ -39,12 +42,17 @@ export function PodcastDiscovery() {
   if (sections.every(({ items, error }) => !items && error)) {
     return (
       <ScrollArea>
-        <LoadFailure state={loadState} />
+        {isOffline ? (
+          <OfflineSearchMessage description="Nothing is saved on this phone yet." />
+        ) : (
+          <LoadFailure state={loadState} />
+        )}
       </ScrollArea>
     );
   }
   return (
     <ScrollArea refreshControl={<PullToRefresh onRefresh={loadState.refetch} />}>
+      <OfflineSearchNotice />
       <ContentSection
         title="Recently logged by people you follow"
         result={recentlyLogged}

@@ -2,22 +2,21 @@ import { SuggestedPeople } from '@/components/people/SuggestedPeople';
 import { Screen } from '@/components/shell/Screen';
 import { Column } from '@/components/ui/Layout';
 import { ScrollArea } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { type Choice, SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useIsOffline } from '@/stores/connectivityStore';
 import { type SearchScope, setSearchScope, useSearchScopeStore } from '@/stores/searchScopeStore';
-import { CloudOffIcon, UsersIcon } from '@/theme/icons';
+import { UsersIcon } from '@/theme/icons';
 import { countCodePoints } from '@/utils/text';
 
+import { OfflineSearchMessage, OfflineSearchNotice } from './OfflineSearch';
 import { PeopleResults } from './PeopleResults';
 import { PodcastDiscovery } from './PodcastDiscovery';
 import { PodcastResults } from './PodcastResults';
 
 const MIN_QUERY_LENGTH = 2;
-const OFFLINE_MESSAGE = 'Search needs a connection';
 const SCOPE_OPTIONS: Choice<SearchScope>[] = [
   { value: 'podcasts', title: 'Podcasts' },
   { value: 'people', title: 'People' },
@@ -34,10 +33,7 @@ export function SearchScreen() {
     if (isOffline) {
       return (
         <ScrollArea>
-          <StateMessage
-            icon={CloudOffIcon}
-            tone="neutral"
-            title={OFFLINE_MESSAGE}
+          <OfflineSearchMessage
             description="You can still log episodes that are saved on this phone."
             action={{ title: 'Show saved episodes', onPress: showDiscovery }}
           />
@@ -66,9 +62,6 @@ export function SearchScreen() {
           value={scope}
           onChange={setSearchScope}
         />
-        {isOffline && !hasQuery && (
-          <Notice icon={CloudOffIcon} tone="neutral" message={OFFLINE_MESSAGE} />
-        )}
       </Column>
       {renderContent()}
     </Screen>
@@ -78,6 +71,7 @@ export function SearchScreen() {
 function PeopleDiscovery() {
   return (
     <ScrollArea>
+      <OfflineSearchNotice />
       <SuggestedPeople
         empty={
           <StateMessage

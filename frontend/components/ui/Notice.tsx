@@ -10,16 +10,23 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-type Props = { icon: IconComponent; message: string; tone: Tone; trailing?: ReactNode };
+type Props = {
+  icon: IconComponent;
+  message: string;
+  tone: Tone;
+  trailing?: ReactNode;
+  /** Limits font scaling, for a notice outside scrolling content. */
+  compact?: boolean;
+};
 
 /** A message beside content that stays usable. */
-export function Notice({ icon, message, tone, trailing }: Props) {
+export function Notice({ icon, message, tone, trailing, compact }: Props) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size="md" color={foreground} />
-      <Text aria-live="polite" style={styles.message}>
+      <Text aria-live="polite" compact={compact} style={styles.message}>
         {message}
       </Text>
       {trailing}

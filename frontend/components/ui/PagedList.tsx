@@ -13,7 +13,7 @@ import { Spinner } from './Spinner';
 
 type Props<TItem> = Omit<FlashListProps<TItem>, 'data'> & {
   result: PagedResult<TItem>;
-  placeholder: ReactElement;
+  placeholder?: ReactElement;
   empty: ReactElement | null;
   header?: ReactNode;
   /** Shown after the last page. */
