@@ -38,4 +38,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android', [PLATFORM_INDEPENDENT_TESTS])],
   // React Native loads modules lazily, so with a cold cache Babel runs inside the first test.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
 };

@@ -34,7 +34,13 @@ const SCENE_NAMES = [
   'delete-account-initial',
   'imports-refused',
   'import-preview',
+  'import-paused',
   'import-finished',
+  'feed-spoilers',
+  'search-people-suggestions',
+  'user-profile-blocked',
+  'render-error',
+  'unknown-link',
 ];
 
 async function findSeriousViolations(page: Page): Promise<string[]> {

@@ -20,6 +20,16 @@ import {
 const EMPTY_FEED_TITLE = 'Follow people to see their logs';
 const PAGE_SIZE = 20;
 
+test('a card shows every field of the log', async ({ page, user, followee }) => {
+  const { episode } = await postLog(followee, { rating: 8.5, favorite: true, review: 'Worth it.' });
+  await launchApp(page, user);
+
+  const card = getRow(page, episode.title);
+  for (const text of [followee.handle, episode.podcast_title, '8.5', 'Worth it.', 'now'])
+    await expect(card).toContainText(text);
+  await expect(card.getByRole('img', { name: 'Favorite' })).toBeVisible();
+});
+
 test('a new entry moves no row until the pill scrolls to it', async ({ page, user, followee }) => {
   await postNumberedReviews(followee, PAGE_SIZE + 5);
   await launchApp(page, user);

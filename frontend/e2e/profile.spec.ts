@@ -79,3 +79,13 @@ test.describe('History', () => {
     await expectRowOrder(page, ['Superb.']);
   });
 });
+
+test('a tap on a chart shows the value of its bar', async ({ page, user }) => {
+  await postLog(user, { rating: 5.5 });
+  await launchApp(page, user, '/profile');
+  await selectTab(page, 'Stats');
+
+  await page.getByRole('img', { name: /^Rating distribution/ }).click();
+
+  await expect(getText(page, '1 rating of 5.5')).toBeVisible();
+});

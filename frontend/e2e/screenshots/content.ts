@@ -24,6 +24,7 @@ export const EXTREME_CONTENT: FieldOverrides = {
   image_url: null,
   podcast_image_url: null,
   rating: 10,
+  favorite: true,
   episode_count: 98_765,
   follower_count: 98_765,
   following_count: 23_456,

@@ -1,7 +1,7 @@
 import { NEXT_PAGE_URL, type SceneContext } from './sceneContext';
 
 /** Maps the name of a response field to the value that replaces it. */
-export type FieldOverrides = Record<string, string | number | boolean | null>;
+export type FieldOverrides = Record<string, string | number | boolean | null | []>;
 
 /** Leaves the API requests that match `pathGlob` without a response. */
 export async function stallRequests({ page, server }: SceneContext, pathGlob = '/**') {

@@ -85,6 +85,15 @@ export const CATALOG_SCENES: Scenes = {
     await expect(getHeading(context.page, 'Nothing found')).toBeVisible();
   },
 
+  async 'podcast-no-episodes'(context) {
+    await overrideFields(context, {
+      items: [],
+      episode_count: 0,
+      rating_count: 0,
+      avg_rating: null,
+    });
+    await openPodcast(context);
+  },
   async 'podcast-no-match'(context) {
     await openPodcast(context);
     await context.page.getByRole('searchbox').fill('zzzz');

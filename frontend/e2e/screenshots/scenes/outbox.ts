@@ -20,6 +20,7 @@ async function saveNewLog(context: SceneContext): Promise<void> {
 async function createPendingLog(context: SceneContext): Promise<void> {
   const { page, server } = context;
   await page.route(`${server.url}/logs/*`, (route) => route.abort());
+  await page.route(`${server.url}/health`, (route) => route.abort());
   await saveNewLog(context);
   await scrollToElement(getText(page, 'Pending'));
 }

@@ -89,6 +89,9 @@ export const SOCIAL_SCENES: Scenes = {
     await openScreen(context, `/user/${context.viewer.id}/history`);
     await getButton(context.page, /^Sorted by/).click();
     await getButton(context.page, 'Search history').click();
+    const response = context.page.waitForResponse(/q=bronze/);
+    await context.page.getByRole('searchbox').fill('bronze');
+    await response;
     await waitUntilLoaded(context.page);
   },
 
