@@ -70,6 +70,7 @@ export const CATALOG_SCENES: Scenes = {
   async 'search-results-offline'(context) {
     await context.page.context().setOffline(true);
     await enterQuery(context, 'history');
+    await expect(getButton(context.page, 'Show saved episodes')).toBeVisible();
     await expect(getHeading(context.page, 'Search needs a connection')).toBeVisible();
   },
   async 'search-people-suggestions'(context) {
