@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { test } from './support/fixtures';
+import { signOut } from '@/services/api/generated';
+
+import { launchApp, test } from './support/fixtures';
 import { answerDialog, getButton, getText } from './support/locators';
 import { getHandleField, openAccountChooser, signInWithNewAccount } from './support/onboarding';
 import { createUniqueHandle } from './support/users';
@@ -21,6 +23,17 @@ test('a refused ID token shows the sign-in failure toast', async ({ page }) => {
 
   await expect(page.getByRole('alert')).toHaveText('Sign-in failed, try again');
   await expect(getButton(page, 'Continue with Google')).toBeEnabled();
+});
+
+test('the toast of an ended session appears above the sign-in button', async ({ page, user }) => {
+  await signOut({ client: user.client });
+
+  await launchApp(page, user);
+
+  await expect(page.getByRole('alert')).toHaveText('You were signed out');
+  const toast = await page.getByRole('alert').boundingBox();
+  const button = await getButton(page, 'Continue with Google').boundingBox();
+  expect(toast!.y + toast!.height).toBeLessThan(button!.y);
 });
 
 test('a handle claimed after the availability check is reported on the field', async ({

@@ -1,7 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { useSessionStore } from '@/stores/sessionStore';
 import { CircleAlertIcon, CircleCheckIcon } from '@/theme/icons';
 import { GUTTER, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
@@ -22,12 +21,10 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  // At the bottom of Sign-in, a toast would cover the button that it asks the user to tap again.
-  const position = useSessionStore((state) => (state.session ? 'bottom' : 'top'));
   return (
     <Toast
       config={TOAST_CONFIG}
-      position={position}
+      swipeable={false}
       topOffset={insets.top + spacing.lg}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
@@ -48,6 +45,8 @@ function ToastMessage({ message, ...iconProps }: IconProps & { message?: string 
 
 const themedStyles = createThemedStyles((colors) => ({
   toast: {
+    // A toast that slides over a control during a tap would cancel the tap.
+    pointerEvents: 'none',
     marginHorizontal: GUTTER,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '@/services/api/errors';
 import { deleteAccount } from '@/services/api/generated';
 import { useDependencies } from '@/services/platform/dependencies';
-import { showToast } from '@/services/platform/toasts';
+import { showSignInToast, showToast } from '@/services/platform/toasts';
 import { setSession } from '@/stores/sessionStore';
 
 /** An account without a profile has no data on the phone, and so no `eraseData`. */
@@ -17,7 +17,7 @@ export function useDeleteAccount(eraseData?: () => Promise<void>) {
       } finally {
         setSession(null);
       }
-      showToast('success', 'Your account was deleted');
+      showSignInToast('success', 'Your account was deleted');
     },
     onError: (error) => showToast('error', getErrorMessage('Couldn’t delete your account', error)),
   });

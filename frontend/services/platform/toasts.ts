@@ -1,7 +1,18 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastPosition } from 'react-native-toast-message';
 
-export function showToast(type: 'success' | 'error', message: string): void {
-  Toast.show({ type, text1: message });
+type ToastType = 'success' | 'error';
+
+export function showToast(
+  type: ToastType,
+  message: string,
+  position: ToastPosition = 'bottom',
+): void {
+  Toast.show({ type, text1: message, position });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** At the bottom of Sign-in, a toast would cover the button that the user taps next. */
+export function showSignInToast(type: ToastType, message: string): void {
+  showToast(type, message, 'top');
 }
