@@ -36,8 +36,8 @@ export function useOptimisticToggle(
     onConfirmed(value);
     // Screens receive cache updates on a timer. Until then they still need the requested value.
     await new Promise((resolve) => setTimeout(resolve));
-    if (useToggleStore.getState()[key] === value) useToggleStore.setState({ [key]: undefined });
-    else await sendUntilConfirmed(!value);
+    if (useToggleStore.getState()[key] === !value) await sendUntilConfirmed(!value);
+    else useToggleStore.setState({ [key]: undefined });
   }
 
   function toggleValue() {

@@ -12,6 +12,7 @@ import { Outbox } from '@/services/offline/Outbox';
 import { type OutboxEntry, OutboxTable } from '@/services/offline/OutboxTable';
 import { QueryPersister } from '@/services/offline/QueryPersister';
 import { useDependencies } from '@/services/platform/dependencies';
+import { clearRequestedToggles } from '@/stores/toggleStore';
 import { durations } from '@/theme/metrics';
 
 import { sendLogWrite } from './sendLogWrite';
@@ -37,7 +38,8 @@ async function openAccount(
 ): Promise<Account> {
   const database = await openOutboxDatabase();
   const outboxTable = new OutboxTable(database, userId);
-  const outbox = new Outbox(outboxTable, sendWrite);
+  // A response updates most cached lists, so a new write waits for the editor's closing animation.
+  const outbox = new Outbox(outboxTable, sendWrite, durations.slow);
   const drafts = new Drafts(database, userId);
   const [cache] = await Promise.all([
     openCache(queryClient, userId),
@@ -50,9 +52,6 @@ async function openAccount(
   }
 
   async function sendWrite(entry: OutboxEntry) {
-    // A response updates most cached lists, which would slow the editor's closing animation.
-    if (entry.status === 'sending')
-      await new Promise((resolve) => setTimeout(resolve, durations.slow));
     const log = await sendLogWrite(queryClient, userId, entry);
     // The entry is deleted next, which leaves the cache with the phone's only copy of the log.
     saveCache();
@@ -62,6 +61,7 @@ async function openAccount(
   function close() {
     outbox.close();
     cache?.close();
+    clearRequestedToggles();
   }
 
   async function eraseData() {

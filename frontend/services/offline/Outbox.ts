@@ -24,10 +24,14 @@ export class Outbox {
   private rateLimitedUntil = 0;
   private isClosed = false;
 
-  /** `sendWrite` resolves to the log that the server holds afterwards. */
+  /**
+   * `sendWrite` resolves to the log that the server holds afterwards. It must start its request at
+   * once, because after `close` the session token may belong to another account.
+   */
   constructor(
     private readonly table: OutboxTable,
     private readonly sendWrite: (entry: OutboxEntry) => Promise<LogRecord | null>,
+    private readonly newEntryDelayMs = 0,
   ) {}
 
   get entries(): OutboxEntry[] {
@@ -81,6 +85,7 @@ export class Outbox {
       () => this.setStatus(entry.id, 'pending'),
       PENDING_BADGE_DELAY_MS,
     );
+    await new Promise((resolve) => setTimeout(resolve, this.newEntryDelayMs));
     await this.sendEntries([entry]);
     clearTimeout(badgeTimer);
   }

@@ -4,7 +4,7 @@ import { configureApiClient } from '@/services/api/client';
 import { listFeed } from '@/services/api/generated';
 import { client } from '@/services/api/generated/client.gen';
 
-import { buildHttpError, NETWORK_ERROR, TIMEOUT_ERROR } from '../builders';
+import { buildHttpError, NETWORK_ERROR, TIMEOUT_ERROR } from '../../support/builders';
 
 const getToken = jest.fn();
 const onUnauthorized = jest.fn();

@@ -1,6 +1,6 @@
 import { getErrorKind, getErrorMessage, getRetryAfterMs } from '@/services/api/errors';
 
-import { buildHttpError, NETWORK_ERROR, TIMEOUT_ERROR } from '../builders';
+import { buildHttpError, NETWORK_ERROR, TIMEOUT_ERROR } from '../../support/builders';
 
 it.each([
   ['a network failure', 'offline', NETWORK_ERROR],

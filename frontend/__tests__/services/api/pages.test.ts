@@ -1,6 +1,6 @@
 import { flattenPages, RETAINED_PAGE_COUNT, truncatePages } from '@/services/api/pages';
 
-import { buildPagedData } from '../builders';
+import { buildPagedData } from '../../support/builders';
 
 it('truncates pages together with their cursors', () => {
   expect(truncatePages(buildPagedData(5))).toEqual(buildPagedData(RETAINED_PAGE_COUNT));

@@ -7,7 +7,7 @@ import {
   updateCachedObjects,
 } from '@/services/api/queryClient';
 
-import { buildHttpError, buildPagedData, NETWORK_ERROR } from '../builders';
+import { buildHttpError, buildPagedData, NETWORK_ERROR } from '../../support/builders';
 
 const queryKey = ['feed'];
 const UNRATED_DATA = { items: [{ log: { rating: null } }] };

@@ -1,7 +1,7 @@
 import type { LogRecord } from '@/services/api/generated';
 import { applyChangeToHistory, type HistoryFilter } from '@/services/logs/history';
 
-import { buildEpisode, buildLog } from '../builders';
+import { buildEpisode, buildLog } from '../../support/builders';
 
 const BY_DATE: HistoryFilter = { sort: 'date' };
 const ITEMS = [

@@ -1,7 +1,7 @@
 import { buildFormValues, buildLogWrite, type LogFormValues } from '@/services/logs/logForm';
 import { applyLogWrite, type LogValues, mergeLogWrites } from '@/services/logs/logWrites';
 
-import { buildLog, LISTENED_ON } from '../builders';
+import { buildLog, LISTENED_ON } from '../../support/builders';
 
 const ENTRY = { id: 7, queuedAt: '2027-01-06T08:00:00Z' };
 const SHOWN_LOG = buildLog({ rating: 6, review: 'Shown text' });

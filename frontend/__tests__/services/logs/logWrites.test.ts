@@ -1,6 +1,6 @@
 import { applyLogWrite, getLogCountDelta } from '@/services/logs/logWrites';
 
-import { buildEpisode, buildLog, buildWrite } from '../builders';
+import { buildEpisode, buildLog, buildWrite } from '../../support/builders';
 
 const ENTRY = { id: 7, queuedAt: '2027-01-06T08:00:00Z', write: buildWrite({ rating: 9 }) };
 

@@ -2,7 +2,7 @@ import type { UserStats } from '@/services/api/generated';
 import { getBucketIndex } from '@/services/logs/ratings';
 import { applyChangeToStats } from '@/services/logs/stats';
 
-import { buildEpisode, buildLog } from '../builders';
+import { buildEpisode, buildLog } from '../../support/builders';
 
 const EMPTY_STATS: UserStats = {
   log_count: 0,

@@ -3,7 +3,7 @@ import { openOutboxDatabase } from '@/services/offline/databases';
 import { Outbox } from '@/services/offline/Outbox';
 import { type OutboxEntry, OutboxTable } from '@/services/offline/OutboxTable';
 
-import { buildLog, NETWORK_ERROR, TIMEOUT_ERROR } from '../builders';
+import { buildLog, NETWORK_ERROR, TIMEOUT_ERROR } from '../../support/builders';
 
 export type NetworkState = 'online' | 'offline' | 'losingResponses';
 

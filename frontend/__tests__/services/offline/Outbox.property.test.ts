@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import type { LogRecord } from '@/services/api/generated';
 import { openOutboxDatabase } from '@/services/offline/databases';
 
-import { deleteDatabaseFiles } from '../../support/sqlite';
-import { buildEpisode, buildLog } from '../builders';
 import { FakeLogServer, type NetworkState, restartOutbox } from './FakeLogServer';
+import { buildEpisode, buildLog } from '../../support/builders';
+import { deleteDatabaseFiles } from '../../support/sqlite';
 
 const episodeId = fc.integer({ min: 1, max: 3 });
 const durationMs = fc.constantFrom(0, 10, 1000, 14_000);

@@ -2,8 +2,14 @@ import type { LogWrite } from '@/services/api/generated';
 import { openOutboxDatabase } from '@/services/offline/databases';
 import type { Outbox } from '@/services/offline/Outbox';
 
-import { buildEpisode, buildHttpError, buildLog, buildWrite, TIMEOUT_ERROR } from '../builders';
 import { FakeLogServer, openOutbox, restartOutbox } from './FakeLogServer';
+import {
+  buildEpisode,
+  buildHttpError,
+  buildLog,
+  buildWrite,
+  TIMEOUT_ERROR,
+} from '../../support/builders';
 
 const MAX_RETRY_DELAY_MS = 60_000;
 const REFUSAL = buildHttpError(422, 'invalid_input');

@@ -5,7 +5,7 @@ import type { Retention } from '@/services/api/queryClient';
 import { openCacheDatabase } from '@/services/offline/databases';
 import { MAX_RECENT_JSON_LENGTH, QueryPersister } from '@/services/offline/QueryPersister';
 
-import { buildPagedData } from '../builders';
+import { buildPagedData } from '../../support/builders';
 
 // Two of these fit in the cache, and three do not.
 const LARGE_DATA = 'x'.repeat(MAX_RECENT_JSON_LENGTH * 0.4);

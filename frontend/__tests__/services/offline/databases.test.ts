@@ -13,7 +13,7 @@ import {
 import { Drafts } from '@/services/offline/Drafts';
 import { OutboxTable } from '@/services/offline/OutboxTable';
 
-import { buildEpisode, buildWrite } from '../builders';
+import { buildEpisode, buildWrite } from '../../support/builders';
 
 const queuedAt = '2027-01-05T12:00:00.000Z';
 const VERSION_1_CONTENT = {
