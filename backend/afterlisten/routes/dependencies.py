@@ -5,16 +5,19 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
+from fastapi.exceptions import RequestValidationError
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from fastapi.security.utils import get_authorization_scheme_param
 
 from afterlisten.db.database import Database, UserTransaction
-from afterlisten.errors import UnauthenticatedError
+from afterlisten.errors import InvalidInputError, UnauthenticatedError
+from afterlisten.services.session_queries import SessionReader
 from afterlisten.services.sessions import (
     SessionClaims,
     begin_session_transaction,
     decode_session_token,
+    require_session,
 )
 from afterlisten.settings import Settings
 
@@ -50,9 +53,7 @@ async def get_session_claims(connection: HTTPConnection, _bearer: BearerDep) -> 
 SessionClaimsDep = Annotated[SessionClaims, Depends(get_session_claims)]
 
 
-def build_transaction_dependency(
-    *, require_profile: bool = True, reuse_plans: bool = False
-) -> object:
+def build_transaction_dependency(*, require_profile: bool = True) -> object:
     # FastAPI resolves each nested dependency on every request, so this one has as few as possible.
     async def begin_transaction(
         connection: HTTPConnection, _bearer: BearerDep
@@ -61,12 +62,23 @@ def build_transaction_dependency(
             await get_database(connection),
             read_session_claims(connection),
             require_profile=require_profile,
-            reuse_plans=reuse_plans,
         ) as transaction:
             yield transaction
 
     # scope="function" commits before the response is sent.
     return Depends(begin_transaction, scope="function")
+
+
+async def provide_session_reader(
+    connection: HTTPConnection, _bearer: BearerDep
+) -> AsyncIterator[SessionReader]:
+    database, claims = await get_database(connection), read_session_claims(connection)
+    try:
+        yield SessionReader(database, claims)
+    except (RequestValidationError, InvalidInputError):
+        # No query has run, and on every route an ended session takes precedence over bad input.
+        await require_session(database, claims)
+        raise
 
 
 async def get_viewer_id(database: DatabaseDep, claims: SessionClaimsDep) -> UUID:
@@ -80,9 +92,7 @@ TransactionDep = Annotated[UserTransaction, build_transaction_dependency()]
 AccountTransactionDep = Annotated[
     UserTransaction, build_transaction_dependency(require_profile=False)
 ]
-# The same without planning per request. Only for queries with one best plan for all parameters.
-GenericPlanTransactionDep = Annotated[
-    UserTransaction, build_transaction_dependency(reuse_plans=True)
-]
+# For routes that run one SessionQuery, which checks the session itself.
+SessionReaderDep = Annotated[SessionReader, Depends(provide_session_reader, scope="function")]
 # For routes that wait on the network. It holds no connection, so they open short transactions.
 ViewerIdDep = Annotated[UUID, Depends(get_viewer_id)]

@@ -3,7 +3,7 @@ cached yet has an empty result instead of a 404."""
 
 from fastapi import APIRouter
 
-from afterlisten.routes.dependencies import GenericPlanTransactionDep, TransactionDep
+from afterlisten.routes.dependencies import SessionReaderDep, TransactionDep
 from afterlisten.schemas.common import Page
 from afterlisten.schemas.fields import EpisodeId
 from afterlisten.schemas.log_entries import EpisodeReview
@@ -14,11 +14,9 @@ router = APIRouter(prefix="/episodes/{episode_id}", tags=["episodes"])
 
 
 @router.get("/summary")
-async def get_episode_summary(
-    transaction: GenericPlanTransactionDep, episode_id: EpisodeId
-) -> EpisodeSummary:
+async def get_episode_summary(reader: SessionReaderDep, episode_id: EpisodeId) -> EpisodeSummary:
     """The ratings of all users, and the average among the users that the viewer follows."""
-    return await episodes.get_summary(transaction, episode_id)
+    return await episodes.get_summary(reader, episode_id)
 
 
 @router.get("/reviews")

@@ -32,7 +32,8 @@ from afterlisten.services.pagination import (
     build_page,
     decode_cursor,
 )
-from afterlisten.services.projections import is_following, select_episode_review
+from afterlisten.services.projections import build_json_object, is_following, select_episode_review
+from afterlisten.services.session_queries import SessionQuery, SessionReader
 
 REVIEW_PAGE_SIZE = 20
 # (is_followed, reviewed_at, log id), descending.
@@ -58,8 +59,8 @@ FOLLOWED_SUMMARY = (
     .where(Follow.follower_id == VIEWER_ID, is_visible_to_viewer(Follow.followee_id))
     .subquery()
 )
-SELECT_SUMMARY = (
-    select(episode_rating_summary, FOLLOWED_SUMMARY)
+SELECT_SUMMARY = SessionQuery(
+    select(build_json_object(**episode_rating_summary.c, **FOLLOWED_SUMMARY.c))
     .join_from(episode_rating_summary, FOLLOWED_SUMMARY, true())
     .where(episode_rating_summary.c.episode_id == bindparam("episode_id"))
 )
@@ -100,12 +101,11 @@ SELECT_REVIEW_PAGE = (
 )
 
 
-async def get_summary(transaction: UserTransaction, episode_id: int) -> EpisodeSummary:
-    result = await transaction.execute(SELECT_SUMMARY, episode_id=episode_id)
-    summary = result.mappings().first()
-    if summary is None:
+async def get_summary(reader: SessionReader, episode_id: int) -> EpisodeSummary:
+    rows = await reader.fetch_rows(SELECT_SUMMARY, episode_id=episode_id)
+    if not rows:
         return EpisodeSummary(episode_id=episode_id)
-    return EpisodeSummary.model_validate(summary)
+    return EpisodeSummary.model_validate(rows[0][0])
 
 
 async def list_reviews(

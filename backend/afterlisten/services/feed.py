@@ -8,6 +8,7 @@ from sqlalchemy import (
     Integer,
     Select,
     SQLColumnExpression,
+    Text,
     bindparam,
     func,
     literal_column,
@@ -16,15 +17,14 @@ from sqlalchemy import (
     tuple_,
 )
 
-from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID, is_visible_to_viewer
 from afterlisten.db.models.logs import Log
 from afterlisten.db.models.social import Follow
 from afterlisten.errors import NotFoundError
-from afterlisten.schemas.common import Page
 from afterlisten.schemas.log_entries import LogEntry
-from afterlisten.services.pagination import MIN_TIMESTAMP, build_page, decode_timestamp_cursor
+from afterlisten.services.pagination import MIN_TIMESTAMP, build_page_json, decode_timestamp_cursor
 from afterlisten.services.projections import is_following, select_log_entry
+from afterlisten.services.session_queries import SessionQuery, SessionReader
 
 PAGE_SIZE = 20
 SAMPLED_FOLLOWEE_COUNT = 100
@@ -74,30 +74,36 @@ CANDIDATE_LOGS = (
     .where(Log.posted_at >= func.coalesce(MIN_POSTED_AT, MIN_TIMESTAMP))
     .lateral()
 )
-SELECT_PAGE = (
-    select(select_log_entry(CANDIDATE_LOGS.c.id), CANDIDATE_LOGS.c.posted_at, CANDIDATE_LOGS.c.id)
+SELECT_PAGE = SessionQuery(
+    select(
+        select_log_entry(CANDIDATE_LOGS.c.id).cast(Text),
+        CANDIDATE_LOGS.c.posted_at,
+        CANDIDATE_LOGS.c.id,
+    )
     .join_from(FOLLOWEES, CANDIDATE_LOGS, true())
     .order_by(CANDIDATE_LOGS.c.posted_at.desc(), CANDIDATE_LOGS.c.id.desc())
     .limit(inline_integer(PAGE_SIZE + 1))
 )
 
-SELECT_ENTRY = select(select_log_entry(Log.id)).where(
-    Log.id == bindparam("log_id"),
-    Log.posted_at.is_not(None),
-    is_following(VIEWER_ID, Log.user_id),
-    is_visible_to_viewer(Log.user_id),
+SELECT_ENTRY = SessionQuery(
+    select(select_log_entry(Log.id)).where(
+        Log.id == bindparam("log_id"),
+        Log.posted_at.is_not(None),
+        is_following(VIEWER_ID, Log.user_id),
+        is_visible_to_viewer(Log.user_id),
+    )
 )
 
 
-async def list_entries(transaction: UserTransaction, cursor: str | None) -> Page[LogEntry]:
+async def fetch_page_json(reader: SessionReader, cursor: str | None) -> str:
+    """Return a Page[LogEntry] as JSON. Models would add 60% to the request's time in Python."""
     posted_at, log_id = decode_timestamp_cursor(cursor)
-    result = await transaction.execute(SELECT_PAGE, posted_at=posted_at, log_id=log_id)
-    return build_page(LogEntry, result.all(), PAGE_SIZE)
+    rows = await reader.fetch_rows(SELECT_PAGE, posted_at=posted_at, log_id=log_id)
+    return build_page_json(rows, PAGE_SIZE)
 
 
-async def get_entry(transaction: UserTransaction, log_id: UUID) -> LogEntry:
-    result = await transaction.execute(SELECT_ENTRY, log_id=log_id)
-    entry = result.scalar()
-    if entry is None:
+async def get_entry(reader: SessionReader, log_id: UUID) -> LogEntry:
+    rows = await reader.fetch_rows(SELECT_ENTRY, log_id=log_id)
+    if not rows:
         raise NotFoundError(f"No entry of the viewer's feed has log_id {log_id}.", field="log_id")
-    return LogEntry.model_validate(entry)
+    return LogEntry.model_validate(rows[0][0])

@@ -13,6 +13,8 @@ from afterlisten.errors import InvalidInputError
 from afterlisten.schemas.common import ItemT, Page
 
 SortKeyT = TypeVar("SortKeyT")
+# Up to `page_size + 1` rows of the form (item, *sort key).
+Rows = Sequence[Sequence[Any]]
 
 # Upper bounds of a sort key. They let the first page use the same statement as later pages.
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
@@ -44,13 +46,19 @@ def decode_timestamp_cursor(cursor: str | None) -> tuple[datetime, UUID]:
     return decode_cursor(cursor, TIMESTAMP_SORT_KEY)
 
 
-def build_page(
-    item_type: type[ItemT], rows: Sequence[Sequence[Any]], page_size: int
-) -> Page[ItemT]:
-    """Build a page from up to `page_size + 1` rows of the form (item JSON, *sort key)."""
-    page_rows = rows[:page_size]
-    has_next_page = len(rows) > page_size
+def build_next_cursor(rows: Rows, page_size: int) -> str | None:
+    return encode_cursor(rows[page_size - 1][1:]) if len(rows) > page_size else None
+
+
+def build_page(item_type: type[ItemT], rows: Rows, page_size: int) -> Page[ItemT]:
     return Page(
-        items=[item_type.model_validate(row[0]) for row in page_rows],
-        next_cursor=encode_cursor(page_rows[-1][1:]) if has_next_page else None,
+        items=[item_type.model_validate(row[0]) for row in rows[:page_size]],
+        next_cursor=build_next_cursor(rows, page_size),
     )
+
+
+def build_page_json(rows: Rows, page_size: int) -> str:
+    """Return a Page as JSON. Each item must be JSON text, which is not parsed or validated."""
+    items = ",".join(row[0] for row in rows[:page_size])
+    next_cursor = to_json(build_next_cursor(rows, page_size)).decode()
+    return f'{{"items":[{items}],"next_cursor":{next_cursor}}}'

@@ -10,6 +10,8 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     SQLColumnExpression,
+    Text,
+    case,
     exists,
     func,
     literal_column,
@@ -25,11 +27,24 @@ from afterlisten.db.models.social import Follow, Like, like_counts
 
 Expression = SQLColumnExpression[Any]
 
+TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
+
+
+def inline_text(text: str) -> ColumnElement[str]:
+    """Write a constant into the SQL text. Never pass it user input."""
+    return literal_column(f"'{text}'", Text())
+
+
+def format_timestamp(timestamp: Expression) -> ColumnElement[str]:
+    """Match pydantic's format, because the app compares the timestamps of responses as text."""
+    text = func.to_char(timestamp, inline_text(TIMESTAMP_FORMAT))
+    return func.replace(text, inline_text(".000000"), inline_text(""), type_=Text())
+
 
 def build_json_object(**fields: Expression) -> ColumnElement[Any]:
     arguments: list[Expression] = []
     for name, expression in fields.items():
-        arguments += [literal_column(f"'{name}'"), expression]
+        arguments += [inline_text(name), expression]
     return func.json_build_object(*arguments, type_=JSON())
 
 
@@ -68,9 +83,9 @@ def get_log_record_fields(log: type[Log]) -> dict[str, Expression]:
         "review": log.review,
         "favorite": log.favorite,
         "spoiler": log.spoiler,
-        "created_at": log.created_at,
-        "updated_at": log.updated_at,
-        "posted_at": log.posted_at,
+        "created_at": format_timestamp(log.created_at),
+        "updated_at": format_timestamp(log.updated_at),
+        "posted_at": format_timestamp(log.posted_at),
     }
 
 
@@ -92,7 +107,7 @@ def select_episode_list_item(
         id=episode.id,
         podcast_id=episode.podcast_id,
         title=episode.title,
-        published_at=episode.published_at,
+        published_at=format_timestamp(episode.published_at),
         duration_sec=episode.duration_sec,
         image_url=episode.image_url,
         podcast_title=podcast.title,
@@ -118,11 +133,13 @@ def get_authored_log_fields(log: type[Log]) -> dict[str, Expression]:
     is_liked = (
         exists().where(Like.log_id == log.id, Like.user_id == VIEWER_ID).correlate_except(Like)
     )
+    # Only a review has likes, so most logs need neither lookup.
+    has_review = log.review.is_not(None)
     return {
         **get_log_record_fields(log),
         "user": select_user_summary(log.user_id),
-        "like_count": func.coalesce(like_count.scalar_subquery(), 0),
-        "is_liked": is_liked,
+        "like_count": func.coalesce(case((has_review, like_count.scalar_subquery())), 0),
+        "is_liked": has_review & is_liked,
     }
 
 

@@ -5,6 +5,8 @@ from sqlalchemy import update
 
 from afterlisten.db.models.accounts import Account
 from afterlisten.db.models.social import Like
+from afterlisten.schemas.common import Page
+from afterlisten.schemas.log_entries import LogEntry
 from afterlisten.services.feed import PAGE_SIZE, SAMPLED_FOLLOWEE_COUNT
 from tests.log_api import delete_log, fetch_json, get_item_ids, get_log_ids, save_log
 from tests.pagination import fetch_all_items
@@ -167,3 +169,19 @@ async def test_single_entry_of_an_imported_log_is_not_found(client, factory, vie
     response = await client.get(f"/feed/{log.id}", headers=viewer.headers)
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize("microsecond", [0, 120_000, 123_456])
+async def test_feed_equals_the_serialization_of_its_response_model(
+    client, factory, viewer, followee, microsecond
+):
+    timestamp = datetime(2026, 6, 1, microsecond=microsecond, tzinfo=UTC)
+    episode = await factory.create_episode(published_at=timestamp)
+    review = 'A "quote", a \\ and\n日本語 🎧'
+    await factory.create_log(followee, episode, rating=8, review=review, posted_at=timestamp)
+    await factory.create_log(viewer, episode, posted_at=None)
+
+    page = await fetch_json(client, "/feed", viewer)
+
+    assert page["items"][0]["review"] == review
+    assert page == Page[LogEntry].model_validate(page).model_dump(mode="json")
