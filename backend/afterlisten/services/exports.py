@@ -3,56 +3,65 @@ database connection."""
 
 import csv
 from codecs import BOM_UTF8
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator, Iterable, Sequence
 from io import StringIO
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import select, tuple_
+from sqlalchemy import Select, Text, select, tuple_
 
 from afterlisten.db.database import Database
+from afterlisten.db.models.catalog import Episode, Podcast
+from afterlisten.db.models.logs import Log
 from afterlisten.services.csv_format import COLUMNS, escape_cell
-from afterlisten.services.export_sections import LOGS_SECTION, SECTIONS, SELECT_ACCOUNT, Section
+from afterlisten.services.export_sections import LOGS_SECTION, SECTIONS, SELECT_ACCOUNT
+from afterlisten.services.projections import Expression
 
 PAGE_SIZE = 2000
 
+# In the order of COLUMNS.
+SELECT_CSV_ROWS = (
+    select(
+        Podcast.id,
+        Podcast.title,
+        Episode.id,
+        Episode.title,
+        Episode.guid,
+        Log.listened_on,
+        Log.rating.cast(Text),
+        Log.favorite.cast(Text),
+        Log.spoiler.cast(Text),
+        Log.review,
+    )
+    .join_from(Log, Episode)
+    .join(Podcast)
+    .where(LOGS_SECTION.condition)
+)
+
 
 async def fetch_pages(
-    database: Database, user_id: UUID, section: Section
-) -> AsyncIterator[list[dict[str, Any]]]:
-    first_page = (
-        select(section.item, *section.sort_key)
-        .where(section.condition)
-        .order_by(*section.sort_key)
-        .limit(PAGE_SIZE)
-    )
+    database: Database,
+    user_id: UUID,
+    query: Select[*tuple[Any, ...]],
+    sort_key: Sequence[Expression],
+) -> AsyncIterator[list[Sequence[Any]]]:
+    """Yield the rows of `query` in the order of `sort_key`."""
+    column_count = len(query.selected_columns)
+    first_page = query.add_columns(*sort_key).order_by(*sort_key).limit(PAGE_SIZE)
     statement = first_page
     while True:
         async with database.begin_user_transaction(user_id) as transaction:
             rows = (await transaction.execute(statement)).all()
         if rows:
-            yield [row[0] for row in rows]
+            yield [row[:column_count] for row in rows]
         if len(rows) < PAGE_SIZE:
             return
-        statement = first_page.where(tuple_(*section.sort_key) > rows[-1][1:])
+        statement = first_page.where(tuple_(*sort_key) > rows[-1][column_count:])
 
 
-def format_csv_row(log: dict[str, Any]) -> list[object]:
-    episode = log["episode"]
-    cells = {
-        "podcast_id": episode["podcast_id"],
-        "podcast_title": escape_cell(episode["podcast_title"]),
-        "episode_id": log["episode_id"],
-        "episode_title": escape_cell(episode["title"]),
-        "episode_guid": escape_cell(episode["guid"] or ""),
-        "listened_on": log["listened_on"],
-        "rating": log["rating"],
-        "favorite": str(log["favorite"]).lower(),
-        "spoiler": str(log["spoiler"]).lower(),
-        "review": escape_cell(log["review"] or ""),
-    }
-    return [cells[column] for column in COLUMNS]
+def escape_csv_row(row: Iterable[object]) -> list[object]:
+    return [escape_cell(cell) if isinstance(cell, str) else cell for cell in row]
 
 
 def encode_csv_rows(rows: Iterable[Iterable[object]]) -> bytes:
@@ -64,8 +73,8 @@ def encode_csv_rows(rows: Iterable[Iterable[object]]) -> bytes:
 async def stream_csv(database: Database, user_id: UUID) -> AsyncIterator[bytes]:
     # Without the byte order mark, Excel decodes the file in a legacy encoding.
     yield BOM_UTF8 + encode_csv_rows([COLUMNS])
-    async for logs in fetch_pages(database, user_id, LOGS_SECTION):
-        yield encode_csv_rows(map(format_csv_row, logs))
+    async for rows in fetch_pages(database, user_id, SELECT_CSV_ROWS, LOGS_SECTION.sort_key):
+        yield encode_csv_rows(map(escape_csv_row, rows))
 
 
 async def stream_json(database: Database, user_id: UUID) -> AsyncIterator[bytes]:
@@ -74,9 +83,10 @@ async def stream_json(database: Database, user_id: UUID) -> AsyncIterator[bytes]
     yield to_json(account).removesuffix(b"}")
     for section in SECTIONS:
         yield b",\n" + to_json(section.name) + b":["
+        query = select(section.item.cast(Text)).where(section.condition)
         separator = b"\n"
-        async for items in fetch_pages(database, user_id, section):
-            yield separator + b",\n".join(map(to_json, items))
+        async for rows in fetch_pages(database, user_id, query, section.sort_key):
+            yield separator + ",\n".join(row[0] for row in rows).encode()
             separator = b",\n"
         yield b"]"
     yield b"}\n"
