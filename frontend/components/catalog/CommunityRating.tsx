@@ -7,7 +7,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { RowGroup } from '@/components/ui/Panel';
 import { Placeholder, PlaceholderBlock } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
-import type { EpisodeSummary } from '@/services/api/generated';
+import { useViewerLog } from '@/hooks/account/useOutbox';
+import type { EpisodeListItem, EpisodeSummary } from '@/services/api/generated';
 import { StarIcon } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
 import { formatQuantity, formatRating, joinDetails } from '@/utils/format';
@@ -16,9 +17,10 @@ const CHART_HEIGHT = 52;
 const EMPTY_CHART_HEIGHT = 24;
 const PANEL_HEIGHT = 104;
 
-type Props = { summary: EpisodeSummary; ownRating: number | null };
+type Props = { summary: EpisodeSummary; episode: EpisodeListItem };
 
-export function CommunityRating({ summary, ownRating }: Props) {
+export function CommunityRating({ summary, episode }: Props) {
+  const ownRating = useViewerLog(episode)?.rating;
   const { avg_rating, rating_count, buckets, followed_avg_rating, followed_rating_count } = summary;
   return (
     <RowGroup role="region" aria-label="Community rating">

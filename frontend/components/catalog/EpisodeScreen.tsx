@@ -3,14 +3,12 @@ import { OwnLogCard } from '@/components/logs/OwnLogCard';
 import { ReviewRow } from '@/components/logs/ReviewRow';
 import { Screen } from '@/components/shell/Screen';
 import { ARTWORK_SIZES } from '@/components/ui/Artwork';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { LoadFailure, LoadFailureNotice } from '@/components/ui/LoadFailure';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useViewerLog } from '@/hooks/account/useOutbox';
 import {
   type EpisodeData,
   useEpisode,
@@ -19,9 +17,6 @@ import {
 } from '@/hooks/queries/episodes';
 import { combineLoadStates, type LoadState } from '@/hooks/queries/queryHelpers';
 import { useScrolledPast } from '@/hooks/useScrolledPast';
-import { buildShareMessage } from '@/services/catalog/episodes';
-import { useDependencies } from '@/services/platform/dependencies';
-import { ShareIcon } from '@/theme/icons';
 
 import { ArtworkBackdrop } from './ArtworkBackdrop';
 import { CatalogNotice } from './CatalogNotice';
@@ -30,6 +25,7 @@ import { Description } from './Description';
 import { EpisodeHeader, EpisodeHeaderPlaceholder } from './EpisodeHeader';
 import { ListenLaterButton } from './ListenLaterButton';
 import { PlayerLinks } from './PlayerLinks';
+import { ShareButton } from './ShareButton';
 
 export function EpisodeScreen({ episodeId }: { episodeId: number }) {
   const query = useEpisode(episodeId);
@@ -48,11 +44,9 @@ function LoadedEpisodeScreen({
   episode: EpisodeData;
   loadState: LoadState;
 }) {
-  const { shareText } = useDependencies();
   const { isScrolledPast, onScroll } = useScrolledPast(ARTWORK_SIZES.hero.size);
   const summary = useEpisodeSummary(episode.id);
   const reviews = useEpisodeReviews(episode.id);
-  const ownRating = useViewerLog(episode)?.rating ?? null;
   const { refetch: refetchAll } = combineLoadStates(loadState, summary, reviews);
 
   function getSectionTitle(index: number): string | null {
@@ -69,11 +63,7 @@ function LoadedEpisodeScreen({
       actions={
         <>
           <ListenLaterButton episode={episode} />
-          <IconButton
-            icon={ShareIcon}
-            label="Share"
-            onPress={() => shareText(buildShareMessage(episode, ownRating))}
-          />
+          <ShareButton episode={episode} />
         </>
       }
     >
@@ -100,7 +90,7 @@ function LoadedEpisodeScreen({
             <CatalogNotice state={loadState} isCatalogUnavailable={episode.catalog_unavailable} />
             <Column gap="md" gutter>
               <Description text={episode.description} isLoading={loadState.isFetching} />
-              {summary.data && <CommunityRating summary={summary.data} ownRating={ownRating} />}
+              {summary.data && <CommunityRating summary={summary.data} episode={episode} />}
               {summary.isPending && <CommunityRatingPlaceholder />}
               <OwnLogCard episode={episode} />
             </Column>
