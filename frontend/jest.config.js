@@ -11,9 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify',
   'lucide-react-native',
-  'victory',
-  'd3-',
-  'internmap',
+  'victory-[a-z-]+/es/',
 ];
 
 function createProject(platform, testPathIgnorePatterns = []) {
