@@ -1,10 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { getActivityStatus, listActivity, markActivityRead } from '@/services/api/generated';
 
-import { createPagedQuery, createQuery, usePagedQuery } from './queryHelpers';
+import { createPagedQuery, createQuery, usePagedQuery, useScreenQuery } from './queryHelpers';
 
 export const ACTIVITY_KEY = ['activity'];
 
@@ -16,7 +16,7 @@ const LIST_QUERY = createPagedQuery([...ACTIVITY_KEY, 'list'], 'recent', (cursor
 );
 
 export function useHasUnreadActivity(): boolean {
-  return useQuery(STATUS_QUERY).data?.has_unread ?? false;
+  return useScreenQuery(STATUS_QUERY).data?.has_unread ?? false;
 }
 
 /** Lists the activity, and marks what it shows as read while its screen is in front. */

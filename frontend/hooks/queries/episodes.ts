@@ -1,4 +1,4 @@
-import { type QueryClient, type QueryKey, useQuery } from '@tanstack/react-query';
+import { type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import {
   type EpisodeDetail,
@@ -16,6 +16,7 @@ import {
   createQuery,
   getCatalogPollInterval,
   usePagedQuery,
+  useScreenQuery,
 } from './queryHelpers';
 
 /** The detail fields are undefined while only the tapped row is known. */
@@ -34,14 +35,14 @@ function createEpisodeQuery(episodeId: number) {
 }
 
 export function useEpisode(episodeId: number) {
-  return useQuery({
+  return useScreenQuery({
     ...createEpisodeQuery(episodeId),
     refetchInterval: ({ state }) => getCatalogPollInterval(state.data, state.error),
   });
 }
 
 export function useEpisodeSummary(episodeId: number) {
-  return useQuery(
+  return useScreenQuery(
     createQuery([...getEpisodeKey(episodeId), 'summary'], 'recent', (signal) =>
       getEpisodeSummary({ path: { episode_id: episodeId }, signal }),
     ),

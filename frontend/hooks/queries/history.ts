@@ -1,10 +1,4 @@
-import {
-  type Query,
-  type QueryClient,
-  type QueryKey,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type Query, type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useUnsentChanges } from '@/hooks/account/useOutbox';
@@ -28,6 +22,7 @@ import {
   getUserRetention,
   type PagedResult,
   usePagedQuery,
+  useScreenQuery,
 } from './queryHelpers';
 
 export const RECENT_FILTER: HistoryFilter = { sort: 'date' };
@@ -85,7 +80,7 @@ export function createLogYearsQuery(userId: string) {
 
 /** The years that have logs, newest first. */
 export function useLogYears(userId: string): number[] {
-  const { data } = useQuery(createLogYearsQuery(userId));
+  const { data } = useScreenQuery(createLogYearsQuery(userId));
   const unsentYears = useUnsentChanges(userId).flatMap(({ log }) =>
     log ? getListenedYear(log) : [],
   );

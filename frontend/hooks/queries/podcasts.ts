@@ -1,4 +1,4 @@
-import { type QueryClient, type QueryKey, useQuery } from '@tanstack/react-query';
+import { type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/account/useAccount';
 import { useUnsentChanges } from '@/hooks/account/useOutbox';
@@ -17,6 +17,7 @@ import {
   createQuery,
   getCatalogPollInterval,
   usePagedQuery,
+  useScreenQuery,
 } from './queryHelpers';
 
 const EPISODE_PAGE_SIZE = 50;
@@ -37,7 +38,7 @@ function createPodcastQuery(podcastId: number) {
 }
 
 export function usePodcast(podcastId: number) {
-  return useQuery({
+  return useScreenQuery({
     ...createPodcastQuery(podcastId),
     refetchInterval: ({ state }) => getCatalogPollInterval(state.data, state.error),
   });
@@ -77,7 +78,7 @@ function applyChangeToSummary(summary: PodcastSummary, change: LogChange): Podca
 
 /** The summary counts the server's cached episodes, so it is requested once those have loaded. */
 export function usePodcastSummary(podcastId: number, areEpisodesLoaded: boolean) {
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching, refetch } = useScreenQuery({
     ...createSummaryQuery(podcastId),
     enabled: areEpisodesLoaded,
     staleTime: 0,

@@ -1,4 +1,4 @@
-import { type QueryClient, type QueryKey, useQuery } from '@tanstack/react-query';
+import { type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { useUnsentChanges } from '@/hooks/account/useOutbox';
 import {
@@ -10,7 +10,7 @@ import {
 import { updateCachedObjects } from '@/services/api/queryClient';
 import { getLogCountDelta, type LogChange } from '@/services/logs/logWrites';
 
-import { createQuery, getUserRetention } from './queryHelpers';
+import { createQuery, getUserRetention, useScreenQuery } from './queryHelpers';
 
 /** A summary while only the tapped row is known. */
 export type ProfileData = UserSummary | UserProfile;
@@ -40,7 +40,7 @@ function applyChangeToProfile(
 }
 
 export function useProfile(userId: string) {
-  const { data, error, isFetching, refetch } = useQuery(createProfileQuery(userId));
+  const { data, error, isFetching, refetch } = useScreenQuery(createProfileQuery(userId));
   const unsentChanges = useUnsentChanges(userId);
   return { data: unsentChanges.reduce(applyChangeToProfile, data), error, isFetching, refetch };
 }

@@ -6,10 +6,13 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type UseQueryOptions,
 } from '@tanstack/react-query';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { useContext, useEffect, useEffectEvent } from 'react';
 
 import { exceedsRetainedPages, flattenPages, type Page } from '@/services/api/pages';
-import type { Retention } from '@/services/api/queryClient';
+import { refetchStaleQuery, type Retention } from '@/services/api/queryClient';
 import { getSession } from '@/stores/sessionStore';
 
 const UNPERSISTED_GC_TIME_MS = 5 * 60_000;
@@ -85,11 +88,26 @@ export function prefetchShortList<TPage extends Page<Identified>>(
     void queryClient.prefetchInfiniteQuery(options);
 }
 
+/** A screen stays mounted behind other screens and tabs, so refetchOnMount misses a return to it. */
+function useRefetchOnFocus(queryKey: QueryKey): void {
+  const queryClient = useQueryClient();
+  // Unlike useFocusEffect and useIsFocused, a listener needs no navigator and causes no render.
+  const navigation = useContext(NavigationContext);
+  const handleFocus = useEffectEvent(() => refetchStaleQuery(queryClient, queryKey));
+  useEffect(() => navigation?.addListener('focus', () => handleFocus()), [navigation]);
+}
+
+/** useQuery that also refetches stale data when its screen regains navigation focus. */
+export function useScreenQuery<TData>(options: UseQueryOptions<TData>) {
+  useRefetchOnFocus(options.queryKey);
+  return useQuery(options);
+}
+
 /** For a bounded list, which has one page. */
 export function useListQuery<TPage extends Page<unknown> & { catalog_unavailable?: boolean }>(
   options: ReturnType<typeof createQuery<TPage>>,
 ): ListResult<TPage['items'][number]> {
-  const { data, error, isFetching, refetch } = useQuery(options);
+  const { data, error, isFetching, refetch } = useScreenQuery(options);
   return {
     items: data?.items,
     isCatalogUnavailable: data?.catalog_unavailable,
@@ -105,6 +123,7 @@ export function usePagedQuery<TPage extends Page<Identified>>(
   const queryClient = useQueryClient();
   const { data, error, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
     useInfiniteQuery(options);
+  useRefetchOnFocus(options.queryKey);
 
   // The loaded pages are replaced only if the request succeeds.
   async function refreshList() {

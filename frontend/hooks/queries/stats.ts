@@ -1,4 +1,4 @@
-import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { type QueryClient } from '@tanstack/react-query';
 
 import { useUnsentChanges } from '@/hooks/account/useOutbox';
 import { getUserStats } from '@/services/api/generated';
@@ -7,7 +7,7 @@ import { applyChangeToStats } from '@/services/logs/stats';
 import { formatIsoDate } from '@/utils/dates';
 
 import { getUserKey } from './profiles';
-import { createQuery, getUserRetention } from './queryHelpers';
+import { createQuery, getUserRetention, useScreenQuery } from './queryHelpers';
 
 // The date is not part of the key, so yesterday's stats still show offline.
 export function createStatsQuery(userId: string) {
@@ -21,7 +21,7 @@ export function createStatsQuery(userId: string) {
 }
 
 export function useStats(userId: string) {
-  const { data, error, isFetching, refetch } = useQuery(createStatsQuery(userId));
+  const { data, error, isFetching, refetch } = useScreenQuery(createStatsQuery(userId));
   const unsentChanges = useUnsentChanges(userId);
   return {
     data: data && unsentChanges.reduce(applyChangeToStats, data),

@@ -1,4 +1,10 @@
-import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  onlineManager,
+  type Query,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { mapObjects } from '@/utils/mapObjects';
 
@@ -59,6 +65,14 @@ export function createQueryClient(): QueryClient {
     }
   });
   return queryClient;
+}
+
+/** Skips searches and imports, whose retention is 'none', and queries with staleTime 'static'. */
+export function refetchStaleQuery(queryClient: QueryClient, queryKey: QueryKey): void {
+  if (!onlineManager.isOnline()) return;
+  const predicate = (query: Query) =>
+    query.meta?.retention !== 'none' && query.isStaleByTime(STALE_TIME_MS) && isRefetchable(query);
+  void queryClient.refetchQueries({ queryKey, exact: true, predicate }, { cancelRefetch: false });
 }
 
 /** Replaces every cached object that `matches`, in whichever query and at whichever depth. */

@@ -3,6 +3,7 @@ import { type QueryClient, QueryObserver } from '@tanstack/react-query';
 import { RETAINED_PAGE_COUNT } from '@/services/api/pages';
 import {
   createQueryClient,
+  refetchStaleQuery,
   restartRunningFetches,
   updateCachedObjects,
 } from '@/services/api/queryClient';
@@ -102,4 +103,21 @@ it.each([
   observeQuery(() => Promise.reject(error));
   await jest.advanceTimersByTimeAsync(0);
   expect(queryClient.getQueryData(queryKey)).toEqual(expectedData);
+});
+
+describe('refetchStaleQuery', () => {
+  it.each([
+    ['refetches a stale list', 'recent', 31_000, 1, 1],
+    ['skips a fresh list', 'recent', 29_000, 1, 0],
+    ['skips a search', 'none', 31_000, 1, 0],
+    ['skips a long list', 'recent', 31_000, RETAINED_PAGE_COUNT + 1, 0],
+  ] as const)('%s', async (_, retention, ageMs, pageCount, expectedFetchCount) => {
+    const queryFn = async () => buildPagedData(pageCount);
+    await queryClient.prefetchQuery({ queryKey, queryFn, meta: { retention } });
+    jest.advanceTimersByTime(ageMs);
+
+    refetchStaleQuery(queryClient, queryKey);
+
+    expect(queryClient.isFetching()).toBe(expectedFetchCount);
+  });
 });

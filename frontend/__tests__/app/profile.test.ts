@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import type { UserProfile } from '@/services/api/generated';
+
+import { advanceTime, launchApp, storeSession } from '../support/app';
+import { getRequests, setResponse } from '../support/network';
+
+const PAST_STALE_TIME_MS = 31_000;
+const EMPTY_PAGE = { items: [], next_cursor: null };
+
+function setProfile(values: Partial<UserProfile> = {}) {
+  const body: UserProfile = {
+    id: 'user-2',
+    handle: 'maya',
+    display_name: 'Maya',
+    bio: null,
+    created_at: '2024-01-05T05:00:00Z',
+    log_count: 0,
+    follower_count: 0,
+    following_count: 0,
+    follows_viewer: false,
+    is_blocked: false,
+    is_followed: false,
+    ...values,
+  };
+  setResponse('GET /users/user-2', { body });
+}
+
+async function openProfile() {
+  launchApp();
+  await screen.findByText('Follow people to see their logs');
+  act(() => router.push('/user/user-2'));
+  await screen.findByRole('button', { name: '0 followers' });
+}
+
+async function selectTab(name: string) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceTime(100);
+}
+
+beforeEach(() => {
+  storeSession();
+  setProfile();
+  setResponse('GET /feed', { body: EMPTY_PAGE });
+  setResponse('GET /users/user-2/logs', { body: EMPTY_PAGE });
+});
+
+describe('returning to a screen', () => {
+  it('refetches stale data after another tab', async () => {
+    await openProfile();
+    await selectTab('Search');
+    await advanceTime(PAST_STALE_TIME_MS);
+    setProfile({ follower_count: 2 });
+
+    await selectTab('Feed');
+
+    expect(await screen.findByRole('button', { name: '2 followers' })).toBeOnTheScreen();
+  });
+
+  it('does not refetch the rows of Feed', async () => {
+    await openProfile();
+    await advanceTime(PAST_STALE_TIME_MS);
+    const requestCount = getRequests('GET /feed').length;
+
+    act(() => router.back());
+    await advanceTime(100);
+
+    expect(getRequests('GET /feed')).toHaveLength(requestCount);
+  });
+});
