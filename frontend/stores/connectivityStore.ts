@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { create, type ExtractState } from 'zustand';
 
 export const useConnectivityStore = create(() => ({
   isDeviceOnline: true,
@@ -7,6 +7,17 @@ export const useConnectivityStore = create(() => ({
   isLiveConnected: false,
 }));
 
+function isOffline(state: ExtractState<typeof useConnectivityStore>): boolean {
+  return !state.isDeviceOnline || !state.isServerReachable;
+}
+
 export function useIsOffline(): boolean {
-  return useConnectivityStore((state) => !state.isDeviceOnline || !state.isServerReachable);
+  return useConnectivityStore(isOffline);
+}
+
+/** Calls `listener` whenever the app stops being offline. Returns the function that unsubscribes. */
+export function subscribeToReconnect(listener: () => void): () => void {
+  return useConnectivityStore.subscribe((state, previousState) => {
+    if (isOffline(previousState) && !isOffline(state)) listener();
+  });
 }

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EpisodeListItem, PodcastListItem } from '@/services/api/generated';
 import { getEpisodePodcast } from '@/services/catalog/episodes';
+import { subscribeToReconnect } from '@/stores/connectivityStore';
 import { getIdentityColor } from '@/theme/colors';
 import { durations, radii } from '@/theme/metrics';
 import { createThemedStyles, useStyles, useTheme } from '@/theme/theme';
@@ -23,9 +24,13 @@ export const ARTWORK_SIZES = {
 /** An episode or a podcast. */
 export type ArtworkSubject = EpisodeListItem | Pick<PodcastListItem, 'id' | 'title' | 'image_url'>;
 
-/** Selects the first image that loads: the episode's, then the podcast's. */
+/** Selects the first image that loads: the episode's, then the podcast's. A reconnect retries. */
 export function useArtworkSource(subject: ArtworkSubject) {
   const [failedUrls, setFailedUrls] = useState<(string | null | undefined)[]>([]);
+  useEffect(() => {
+    if (failedUrls.length > 0) return subscribeToReconnect(() => setFailedUrls([]));
+  }, [failedUrls]);
+
   const podcast = 'podcast_id' in subject ? getEpisodePodcast(subject) : subject;
   const uri = [subject.image_url, podcast.image_url].find(
     (candidate) => candidate && !failedUrls.includes(candidate),
