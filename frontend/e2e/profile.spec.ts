@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { launchApp } from './support/fixtures';
-import { getButton, getHeading, getText, selectTab } from './support/locators';
+import {
+  answerDialog,
+  getButton,
+  getHeading,
+  getRow,
+  getText,
+  selectTab,
+} from './support/locators';
 import { expectRowOrder, postLog, test } from './support/social';
 
 test('Edit Profile changes the name and bio on My Profile', async ({ page, user }) => {
@@ -62,6 +69,18 @@ test.describe('History', () => {
 
   test('filters by the listened year', async ({ page }) => {
     await page.getByRole('radio', { name: '2025' }).click();
+
+    await expectRowOrder(page, ['Unrated.', 'Middling.']);
+  });
+
+  test('falls back to All when the selected year loses its last log', async ({ page }) => {
+    await page.getByRole('radio', { name: '2024' }).click();
+    await getRow(page, 'Superb.').click();
+
+    await getButton(page, 'Edit log').click();
+    await getButton(page, /^Delete/).click();
+    await answerDialog(page, 'Delete');
+    await getButton(page, 'Back').click();
 
     await expectRowOrder(page, ['Unrated.', 'Middling.']);
   });

@@ -31,13 +31,16 @@ function getMonthKey(entry: HistoryEntry | undefined): string | undefined {
 export function HistoryScreen({ userId }: { userId: string }) {
   const isOwn = useAccount().userId === userId;
   const handle = useProfile(userId).data?.handle;
+  const years = useLogYears(userId);
   const [year, setYear] = useState<number>();
+  // An edit or a deletion can remove the last log of the selected year, and with it the chip.
+  if (year !== undefined && !years.includes(year)) setYear(undefined);
   const [sort, setSort] = useState<HistorySort>('date');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const search = useSearchText();
   const filter = { sort, year, q: search.query || undefined };
   const history = useFilteredHistory(userId, filter);
-  const yearOptions = [undefined, ...useLogYears(userId)].map((value) => ({
+  const yearOptions = [undefined, ...years].map((value) => ({
     value,
     title: String(value ?? 'All'),
   }));
