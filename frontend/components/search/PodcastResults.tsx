@@ -1,3 +1,4 @@
+import { CatalogNotice } from '@/components/catalog/CatalogNotice';
 import { EpisodeRow, EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
 import { PodcastRow } from '@/components/catalog/PodcastRow';
 import { ScrollArea } from '@/components/ui/List';
@@ -19,10 +20,20 @@ function hasFailedWithoutItems({
   return items ? items.length === 0 && isCatalogUnavailable === true : error !== null;
 }
 
+function hasFailed({ error, isCatalogUnavailable }: ListResult<unknown>): boolean {
+  return error !== null || isCatalogUnavailable === true;
+}
+
+/** For a section whose failure is reported outside it. */
+function omitFailure<TItem>(result: ListResult<TItem>): ListResult<TItem> {
+  return { ...result, items: result.items ?? [], error: null, isCatalogUnavailable: false };
+}
+
 export function PodcastResults({ query }: { query: string }) {
   const podcasts = usePodcastSearch(query);
   const episodes = useEpisodeSearch(query);
   const sections = [podcasts, episodes];
+  const haveBothFailed = sections.every(hasFailed);
 
   if (sections.every(hasFailedWithoutItems)) {
     return (
@@ -33,9 +44,12 @@ export function PodcastResults({ query }: { query: string }) {
   }
   return (
     <ScrollArea>
+      {haveBothFailed && (
+        <CatalogNotice state={combineLoadStates(...sections)} isCatalogUnavailable />
+      )}
       <ContentSection
         title="Podcasts"
-        result={podcasts}
+        result={haveBothFailed ? omitFailure(podcasts) : podcasts}
         placeholder={<EpisodeRowsPlaceholder count={4} />}
         isCatalog
       >
@@ -49,7 +63,7 @@ export function PodcastResults({ query }: { query: string }) {
       </ContentSection>
       <ContentSection
         title="Episodes"
-        result={episodes}
+        result={haveBothFailed ? omitFailure(episodes) : episodes}
         placeholder={<EpisodeRowsPlaceholder count={3} />}
         isCatalog
       >
