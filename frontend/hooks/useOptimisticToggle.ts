@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 
 import { getErrorMessage } from '@/services/api/errors';
 import { restartRunningFetches } from '@/services/api/queryClient';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 import { useToggleStore } from '@/stores/toggleStore';
 
 type ToggleOptions = {
@@ -16,6 +16,9 @@ type ToggleOptions = {
   getFailureSummary: (value: boolean) => string;
 };
 
+// Only a retry hides the error. A tap on the next row must not hide it before it is read.
+let lastFailedKey: string | undefined;
+
 /** Shows a tap at once, keeps one request in flight, and ends on what the server confirmed. */
 export function useOptimisticToggle(
   options: ToggleOptions,
@@ -25,10 +28,15 @@ export function useOptimisticToggle(
   const requestedValue = useToggleStore((state) => state[key]);
 
   async function sendUntilConfirmed(value: boolean): Promise<void> {
+    if (key === lastFailedKey) {
+      lastFailedKey = undefined;
+      hideToast();
+    }
     try {
       await sendValue(value);
     } catch (error) {
       useToggleStore.setState({ [key]: undefined });
+      lastFailedKey = key;
       showToast('error', getErrorMessage(getFailureSummary(value), error));
       return;
     }

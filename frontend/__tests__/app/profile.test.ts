@@ -6,6 +6,8 @@ import type { UserProfile } from '@/services/api/generated';
 import { advanceTime, launchApp, storeSession } from '../support/app';
 import { getRequests, setResponse } from '../support/network';
 
+jest.mock('expo-haptics');
+
 const PAST_STALE_TIME_MS = 31_000;
 const EMPTY_PAGE = { items: [], next_cursor: null };
 
@@ -68,4 +70,15 @@ describe('returning to a screen', () => {
 
     expect(getRequests('GET /feed')).toHaveLength(requestCount);
   });
+});
+
+it('hides the error of a failed follow when the user tries again', async () => {
+  await openProfile();
+  fireEvent.press(screen.getByText('Follow'));
+  await screen.findByText(/^Couldn’t follow/);
+  setResponse('POST /follows/user-2', 'never');
+
+  fireEvent.press(screen.getByText('Follow'));
+
+  expect(screen.queryByText(/^Couldn’t follow/)).not.toBeOnTheScreen();
 });

@@ -153,3 +153,16 @@ it('reports a failure when the code exchange times out', async () => {
 
   expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
 });
+
+it('hides the failure when the user tries again', async () => {
+  openBrowser.mockRejectedValueOnce(new Error('No browser.'));
+  await startSignIn();
+  await screen.findByText(FAILURE_MESSAGE);
+
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Continue with Google', disabled: false }),
+  );
+  await screen.findByRole('heading', { name: 'Feed' });
+
+  expect(screen.queryByText(FAILURE_MESSAGE)).not.toBeOnTheScreen();
+});

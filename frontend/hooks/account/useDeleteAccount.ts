@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '@/services/api/errors';
 import { deleteAccount } from '@/services/api/generated';
 import { useDependencies } from '@/services/platform/dependencies';
-import { showSignInToast, showToast } from '@/services/platform/toasts';
+import { hideToast, showSignInToast, showToast } from '@/services/platform/toasts';
 import { setSession } from '@/stores/sessionStore';
 
 /** An account without a profile has no data on the phone, and so no `eraseData`. */
@@ -19,6 +19,7 @@ export function useDeleteAccount(eraseData?: () => Promise<void>) {
       }
       showSignInToast('success', 'Your account was deleted');
     },
+    onMutate: hideToast,
     onError: (error) => showToast('error', getErrorMessage('Couldn’t delete your account', error)),
   });
 

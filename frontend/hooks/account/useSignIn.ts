@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorBody } from '@/services/api/errors';
 import { signInWithGoogle } from '@/services/api/generated';
 import { useDependencies } from '@/services/platform/dependencies';
-import { showSignInToast } from '@/services/platform/toasts';
+import { hideToast, showSignInToast } from '@/services/platform/toasts';
 import { setSession } from '@/stores/sessionStore';
 
 export function useSignIn() {
@@ -15,6 +15,7 @@ export function useSignIn() {
       const { data } = await signInWithGoogle({ body: { id_token: idToken } });
       setSession({ token: data.session_token, userId: data.user_id, hasProfile: data.has_profile });
     },
+    onMutate: hideToast,
     onError: () => showSignInToast('error', 'Sign-in failed, try again'),
   });
   return {

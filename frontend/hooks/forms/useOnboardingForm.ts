@@ -13,7 +13,7 @@ import {
   type ProfileCreate,
 } from '@/services/api/generated';
 import { MAX_HANDLE_LENGTH } from '@/services/api/limits';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 import { getSession, setSession } from '@/stores/sessionStore';
 
 import { displayNameSchema, handleSchema } from './profileFields';
@@ -64,6 +64,7 @@ export function useOnboardingForm() {
       const session = getSession();
       setSession(session && { ...session, hasProfile: true });
     },
+    onMutate: hideToast,
     onError(error, body) {
       if (getErrorBody(error)?.field === 'handle')
         queryClient.setQueryData(createHandleQuery(body.handle).queryKey, { available: false });

@@ -7,7 +7,7 @@ import { createProfileQuery, updateCachedUser } from '@/hooks/queries/profiles';
 import { getErrorMessage } from '@/services/api/errors';
 import { type ProfileUpdate, updateMyProfile, type UserProfile } from '@/services/api/generated';
 import { restartRunningFetches } from '@/services/api/queryClient';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 
 import { displayNameSchema } from './profileFields';
 import { useModalExit } from './useModalExit';
@@ -36,6 +36,7 @@ export function useProfileForm(profile: UserProfile) {
       }));
       closeModal();
     },
+    onMutate: hideToast,
     onError: (error) => showToast('error', getErrorMessage('Couldn’t save your profile', error)),
   });
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '@/services/api/errors';
 import { createReport, type ReportCreate } from '@/services/api/generated';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 
 import { useModalExit } from './useModalExit';
 
@@ -14,6 +14,7 @@ export function useReportForm(userId: string, logId: string | undefined) {
   const [details, setDetails] = useState('');
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: (body: ReportCreate) => createReport({ body }),
+    onMutate: hideToast,
     onError: (error) => showToast('error', getErrorMessage('Couldn’t send the report', error)),
   });
   useModalExit(details.trim() !== '' && !isSuccess);

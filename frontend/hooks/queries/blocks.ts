@@ -14,7 +14,7 @@ import {
   updateCachedObjects,
 } from '@/services/api/queryClient';
 import { useDependencies } from '@/services/platform/dependencies';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 
 import { createPagedQuery, usePagedQuery } from './queryHelpers';
 
@@ -56,6 +56,7 @@ export function useBlock(user: UserSummary) {
       void queryClient.invalidateQueries({ predicate: isRefetchable });
       showToast('success', `${isBlocked ? 'Blocked' : 'Unblocked'} ${user.handle}`);
     },
+    onMutate: hideToast,
     onError: (error, isBlocked) =>
       showToast(
         'error',

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '@/services/api/errors';
 import { exportData } from '@/services/api/generated';
 import { useDependencies } from '@/services/platform/dependencies';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 
 const EXPORT_TIMEOUT_MS = 2 * 60_000;
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
@@ -24,6 +24,7 @@ export function useExport(format: keyof typeof MIME_TYPES) {
         content: data as ArrayBuffer,
       });
     },
+    onMutate: hideToast,
     onError: (error) => showToast('error', getErrorMessage('Couldn’t export your data', error)),
   });
   return { shareExport: () => mutate(), isExporting: isPending };

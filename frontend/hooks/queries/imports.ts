@@ -15,7 +15,7 @@ import {
 } from '@/services/api/generated';
 import { isRefetchable } from '@/services/api/queryClient';
 import { useDependencies } from '@/services/platform/dependencies';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 import { formatQuantity, joinDetails } from '@/utils/format';
 
 import { createPagedQuery, createQuery, usePagedQuery } from './queryHelpers';
@@ -68,6 +68,7 @@ export function useImportConfirmation(importId: string) {
     mutationFn: (podcastIds: string[]) =>
       confirmImport({ path: { import_id: importId }, body: { podcast_ids: podcastIds } }),
     onSuccess: ({ data }) => storeImport(queryClient, data),
+    onMutate: hideToast,
     onError: (error) => showToast('error', getErrorMessage('Couldn’t start the import', error)),
   });
   return { startImport: mutate, isStarting: isPending };
@@ -118,6 +119,7 @@ export function usePodcastSkipping({ id, podcasts }: ImportDetail) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => skipPendingPodcasts({ path: { import_id: id }, timeout: STEP_TIMEOUT_MS }),
     onSuccess: ({ data }) => storeImport(queryClient, data),
+    onMutate: hideToast,
     onError: (error) => showToast('error', getErrorMessage('Couldn’t finish the import', error)),
   });
 
@@ -152,6 +154,7 @@ export function useImportRemoval({ id, status }: ImportDetail) {
         ),
       );
     },
+    onMutate: hideToast,
     onError: (error) => showToast('error', getErrorMessage('Couldn’t remove the import', error)),
   });
 

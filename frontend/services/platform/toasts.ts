@@ -12,6 +12,11 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Call when an action starts, so that the error of its last attempt does not outlast a success. */
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** At the bottom of Sign-in, a toast would cover the button that the user taps next. */
 export function showSignInToast(type: ToastType, message: string): void {
   showToast(type, message, 'top');
