@@ -46,6 +46,22 @@ export function getInitials(text: string, maxCount: number): string {
   return initials.slice(0, maxCount).join('').toUpperCase();
 }
 
+/** Replaces each run of blank lines with one. */
+export function collapseBlankLines(text: string): string {
+  return text.replace(/\n\s*\n/g, '\n\n');
+}
+
+/** Joins the lines beyond `maxLineCount` to the last line with spaces, so that no word is lost. */
+export function limitLineCount(text: string, maxLineCount: number): string {
+  const lines = text.split('\n');
+  if (lines.length <= maxLineCount) return text;
+  const lastLine = lines
+    .slice(maxLineCount - 1)
+    .filter(Boolean)
+    .join(' ');
+  return [...lines.slice(0, maxLineCount - 1), lastLine].join('\n');
+}
+
 // What PostgreSQL's unaccent converts and Unicode decomposition does not.
 const ASCII_EQUIVALENTS: Record<string, string> = {
   '‘': "'",

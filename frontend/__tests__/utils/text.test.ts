@@ -1,8 +1,10 @@
 import { assert, property, string } from 'fast-check';
 
 import {
+  collapseBlankLines,
   countCodePoints,
   getInitials,
+  limitLineCount,
   limitTextEdit,
   normalizeSearchText,
   splitLinks,
@@ -93,5 +95,25 @@ describe('truncateAtWord', () => {
     ['cuts a text without spaces between code points', '😀'.repeat(8), `${'😀'.repeat(7)}…`],
   ])('%s', (_, text, expected) => {
     expect(truncateAtWord(text, 7)).toBe(expected);
+  });
+});
+
+describe('collapseBlankLines', () => {
+  it('leaves one blank line of a run that includes spaces', () => {
+    expect(collapseBlankLines('a\n\n \n\t\r\n\nb')).toBe('a\n\nb');
+  });
+
+  it('keeps single line breaks and indentation', () => {
+    expect(collapseBlankLines('a\nb\n\n  c')).toBe('a\nb\n\n  c');
+  });
+});
+
+describe('limitLineCount', () => {
+  it('keeps a text within maxLineCount', () => {
+    expect(limitLineCount('a\nb', 3)).toBe('a\nb');
+  });
+
+  it('joins the excess lines to the last one', () => {
+    expect(limitLineCount('a\nb\n\nc\nd', 2)).toBe('a\nb c d');
   });
 });

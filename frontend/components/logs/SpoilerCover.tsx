@@ -10,6 +10,7 @@ import type { LogValues } from '@/services/logs/logWrites';
 import { EyeOffIcon } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
+import { collapseBlankLines } from '@/utils/text';
 
 /** A spoiler is covered until it is tapped, unless the viewer has logged `episode`. */
 export function useSpoilerCover(log: LogValues, episode: EpisodeListItem) {
@@ -19,7 +20,7 @@ export function useSpoilerCover(log: LogValues, episode: EpisodeListItem) {
   const isCovered = log.spoiler && !viewerLog && revealedLogId !== log.id;
   return {
     isCovered,
-    visibleReview: isCovered ? null : log.review,
+    visibleReview: isCovered || log.review === null ? null : collapseBlankLines(log.review),
     revealReview: () => setRevealedLogId(log.id),
   };
 }

@@ -9,6 +9,7 @@ import { useViewerLog } from '@/hooks/account/useOutbox';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { isRefusal, type OutboxEntry } from '@/services/offline/OutboxTable';
 import { useDependencies } from '@/services/platform/dependencies';
+import { collapseBlankLines } from '@/utils/text';
 
 import { LogMarks } from './LogMarks';
 import { UnsentBadge } from './UnsentBadge';
@@ -50,7 +51,7 @@ export function UnsentLogCard({ entry, children }: { entry: OutboxEntry; childre
           </Text>
         )}
       </Row>
-      {log?.review && <Text selectable>{log.review}</Text>}
+      {log?.review && <Text selectable>{collapseBlankLines(log.review)}</Text>}
       <Text variant="caption" color="textTertiary">
         {STATUS_EXPLANATIONS[entry.status]}
       </Text>

@@ -13,11 +13,13 @@ import { useSignOut } from '@/hooks/account/useSignOut';
 import { isFullProfile, type ProfileData } from '@/hooks/queries/profiles';
 import { LogOutIcon } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
+import { collapseBlankLines, limitLineCount } from '@/utils/text';
 
 import { ProfileCounts } from './ProfileCounts';
 import { TasteMatchButton } from './TasteMatchButton';
 
 const LONG_NAME_LENGTH = 24;
+const MAX_BIO_LINE_COUNT = 4;
 
 export function ProfileIdentity({ profile }: { profile: ProfileData }) {
   return (
@@ -51,7 +53,7 @@ export function ProfileHeader({ profile, isOwn }: Props) {
         <Column gutter style={styles.details}>
           {profile.bio !== null && (
             <Text color="textSecondary" style={styles.bio}>
-              {profile.bio}
+              {limitLineCount(collapseBlankLines(profile.bio), MAX_BIO_LINE_COUNT)}
             </Text>
           )}
           <ProfileCounts profile={profile} />
