@@ -63,6 +63,7 @@ test('an episode seen only as a row is logged offline', async ({ page, user, cre
   await disconnectNetwork(page);
 
   await getText(page, FRIEND_REVIEW).click();
+  await expect(getText(page, 'Ratings and reviews need a connection.')).toBeVisible();
   await saveReview(page, 'Logged in a tunnel.');
 
   await expect(getRegion(page, 'Your log')).toContainText('Pending');

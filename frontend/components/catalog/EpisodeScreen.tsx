@@ -4,7 +4,7 @@ import { ReviewRow } from '@/components/logs/ReviewRow';
 import { Screen } from '@/components/shell/Screen';
 import { ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { Column } from '@/components/ui/Layout';
-import { LoadFailure, LoadFailureNotice } from '@/components/ui/LoadFailure';
+import { LoadFailure, LoadFailureNotice, OfflineNotice } from '@/components/ui/LoadFailure';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -83,6 +83,13 @@ function LoadedEpisodeScreen({
               <Text color="textTertiary">No reviews from others yet</Text>
             </Column>
           </>
+        }
+        offlineNotice={
+          <OfflineNotice
+            message={
+              summary.data ? 'Reviews need a connection.' : 'Ratings and reviews need a connection.'
+            }
+          />
         }
         header={
           <>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LoadState } from '@/hooks/queries/queryHelpers';
 import { goBack } from '@/hooks/useAppNavigation';
@@ -75,6 +75,15 @@ export function LoadFailureNotice(props: Props) {
         }
       />
     </Touchable>
+  );
+}
+
+/** Names the part of a usable screen that is missing offline. It loads on reconnect. */
+export function OfflineNotice({ message }: { message: string }) {
+  return (
+    <View style={styles.notice}>
+      <Notice {...getAppearance('offline')} message={message} />
+    </View>
   );
 }
 

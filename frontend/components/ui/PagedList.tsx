@@ -15,6 +15,8 @@ type Props<TItem> = Omit<FlashListProps<TItem>, 'data'> & {
   result: PagedResult<TItem>;
   placeholder?: ReactElement;
   empty: ReactElement | null;
+  /** Replaces the full-size failure when the list is offline and has no cached items. */
+  offlineNotice?: ReactElement;
   header?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactElement | null;
@@ -27,6 +29,7 @@ export function PagedList<TItem extends { id: string | number }>({
   result,
   placeholder,
   empty,
+  offlineNotice,
   header,
   footer,
   isCatalog,
@@ -48,7 +51,9 @@ export function PagedList<TItem extends { id: string | number }>({
 
   function renderEmptyState() {
     if (items) return empty;
-    return error ? <LoadFailure state={result} isCatalog={isCatalog} /> : placeholder;
+    if (!error) return placeholder;
+    if (offlineNotice && !isOnlineFailure(error)) return offlineNotice;
+    return <LoadFailure state={result} isCatalog={isCatalog} />;
   }
 
   function renderFooter() {

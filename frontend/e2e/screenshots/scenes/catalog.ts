@@ -125,6 +125,13 @@ export const CATALOG_SCENES: Scenes = {
     await overrideFields(context, { catalog_unavailable: true });
     await openReviewedEpisode(context);
   },
+  async 'episode-offline-row'(context) {
+    const { page } = context;
+    await openPodcast(await replaceUsers(context));
+    await page.context().setOffline(true);
+    await page.getByRole('article').getByRole('button').first().click();
+    await expect(getText(page, 'Ratings and reviews need a connection.')).toBeVisible();
+  },
   'episode-not-found': (context) => openScreen(context, '/episode/1'),
 
   async 'editor-date-picker'(context) {
