@@ -30,7 +30,11 @@ export function ProfileCounts({ profile }: { profile: UserProfile }) {
 
 function CountLink({ count, noun, href }: { count: number; noun: string; href: Href }) {
   return (
-    <Touchable label={`${formatNumber(count)} ${noun}`} onPress={() => router.navigate(href)}>
+    <Touchable
+      label={`${formatNumber(count)} ${noun}`}
+      onPress={() => router.navigate(href)}
+      style={styles.count}
+    >
       <Text color="textSecondary">
         <Text variant="bodyStrong">{formatNumber(count)}</Text> {noun}
       </Text>
@@ -38,4 +42,8 @@ function CountLink({ count, noun, href }: { count: number; noun: string; href: H
   );
 }
 
-const styles = StyleSheet.create({ counts: { columnGap: spacing.lg } });
+const styles = StyleSheet.create({
+  counts: { marginHorizontal: -spacing.sm },
+  // Padding counts toward the minimum touch width. With a gap, that width would pad only "1 log".
+  count: { paddingHorizontal: spacing.sm },
+});
