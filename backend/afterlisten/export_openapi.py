@@ -6,6 +6,7 @@ from typing import Any
 from pydantic import TypeAdapter
 
 from afterlisten.main import create_api
+from afterlisten.schemas.fields import SearchQuery
 from afterlisten.schemas.imports import ImportUpload
 from afterlisten.schemas.live import LiveEvent
 
@@ -20,8 +21,9 @@ def build_openapi_document() -> dict[str, Any]:
         **event_schema.pop("$defs"),
         **document["components"]["schemas"],
         "LiveEvent": event_schema,
-        # The app reads the upload limits from its generated schemas, which cover only components.
+        # The app reads these limits from its generated schemas, which cover only components.
         "ImportUpload": ImportUpload.model_json_schema(),
+        "SearchQuery": TypeAdapter(SearchQuery).json_schema(),
     }
     return document
 

@@ -6,6 +6,8 @@ from afterlisten.schemas.common import ResponseBody
 from afterlisten.schemas.episodes import EpisodeListItem
 from afterlisten.schemas.users import UserListItem
 
+MIN_SHARED_COUNT = 5
+
 # In order of priority.
 SuggestionReason = Literal["follows_you", "followed_by", "shared_podcast", "active"]
 
@@ -24,7 +26,10 @@ class RatingComparison(ResponseBody):
 
 
 class TasteMatch(ResponseBody):
-    percent: int | None = Field(description="Null when shared_count is under 5.")
+    percent: int | None = Field(
+        description=f"Null when shared_count is under {MIN_SHARED_COUNT}.",
+        json_schema_extra={"x-min-shared-count": MIN_SHARED_COUNT},
+    )
     shared_count: int = Field(description="The number of episodes that both users rated.")
     agreements: list[RatingComparison]
     disagreements: list[RatingComparison]

@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID
 from afterlisten.db.models.logs import Log
-from afterlisten.schemas.people import TasteMatch
+from afterlisten.schemas.people import MIN_SHARED_COUNT, TasteMatch
 from afterlisten.services.interactions import require_other_user
 from afterlisten.services.projections import (
     Expression,
@@ -17,7 +17,6 @@ from afterlisten.services.projections import (
 )
 from afterlisten.services.visibility import require_visible_user
 
-MIN_SHARED_COUNT = 5
 PERCENT_PER_RATING_POINT = 20
 MAX_AGREEMENT_DIFFERENCE = 1
 MAX_COMPARISONS = 5

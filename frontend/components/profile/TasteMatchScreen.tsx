@@ -18,6 +18,7 @@ import { useProfile } from '@/hooks/queries/profiles';
 import { useTasteMatch } from '@/hooks/queries/tasteMatch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { RatingComparison } from '@/services/api/generated';
+import { MIN_SHARED_COUNT } from '@/services/api/limits';
 import type { ColorName } from '@/theme/colors';
 import { SparklesIcon } from '@/theme/icons';
 import { GUTTER } from '@/theme/metrics';
@@ -37,7 +38,7 @@ export function TasteMatchScreen({ userId }: { userId: string }) {
         <StateMessage
           icon={SparklesIcon}
           title="Not enough in common yet"
-          description={`Rate 5 of the same episodes to see your match. So far: ${shared_count}.`}
+          description={`Rate ${MIN_SHARED_COUNT} of the same episodes to see your match. So far: ${shared_count}.`}
           action={{
             title: 'See their history',
             onPress: () => router.navigate(`/user/${userId}/history`),

@@ -1,11 +1,10 @@
+import { MAX_QUERY_LENGTH } from '@/services/api/limits';
 import { SearchIcon, XIcon } from '@/theme/icons';
 import { limitTextEdit } from '@/utils/text';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
-
-const MAX_QUERY_LENGTH = 200;
 
 type Props = {
   placeholder: string;

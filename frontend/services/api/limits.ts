@@ -1,10 +1,12 @@
-// The server declares these limits, and the forms read them from its generated schemas.
+// The server declares these limits, and the app reads them from its generated schemas.
 import {
   ImportUploadSchema,
   LogWriteSchema,
   ProfileCreateSchema,
   ProfileUpdateSchema,
   ReportCreateSchema,
+  SearchQuerySchema,
+  TasteMatchSchema,
 } from './generated/schemas.gen';
 
 const { handle, display_name } = ProfileCreateSchema.properties;
@@ -17,6 +19,8 @@ export const MAX_DISPLAY_NAME_LENGTH = display_name.maxLength;
 export const MAX_BIO_LENGTH = ProfileUpdateSchema.properties.bio.anyOf[0].maxLength;
 export const MAX_REVIEW_LENGTH = LogWriteSchema.properties.review.anyOf[0].maxLength;
 export const MAX_REPORT_DETAILS_LENGTH = ReportCreateSchema.properties.details.anyOf[0].maxLength;
+export const MAX_QUERY_LENGTH = SearchQuerySchema.maxLength;
+export const MIN_SHARED_COUNT = TasteMatchSchema.properties.percent['x-min-shared-count'];
 export const MIN_LISTENED_ON = LogWriteSchema.properties.listened_on.formatMinimum;
 export const MIN_RATING = rating.minimum;
 export const MAX_RATING = rating.maximum;
