@@ -39,7 +39,7 @@ export function Description({
         aria-expanded={false}
         onPress={() => setIsExpanded(true)}
       >
-        <Text color="textSecondary">
+        <Text color="textSecondary" paragraph>
           {excerpt}{' '}
           <Text variant="bodyStrong" color="accentText">
             More
@@ -52,7 +52,7 @@ export function Description({
     <Column>
       <Column gap="sm">
         {text.split('\n\n').map((paragraph, paragraphIndex) => (
-          <Text key={paragraphIndex} color="textSecondary">
+          <Text key={paragraphIndex} color="textSecondary" paragraph>
             {splitLinks(paragraph).map((segment, index) =>
               segment.isLink ? <InlineLink key={index} url={segment.text} /> : segment.text,
             )}

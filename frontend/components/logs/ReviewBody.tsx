@@ -14,7 +14,9 @@ export function ReviewBody({ review, episode }: Props) {
       {isCovered ? (
         <SpoilerCover onReveal={revealReview} />
       ) : (
-        <Text color="textSecondary">{visibleReview}</Text>
+        <Text color="textSecondary" paragraph>
+          {visibleReview}
+        </Text>
       )}
       <LogActions log={review} />
     </>

@@ -52,7 +52,7 @@ export function ProfileHeader({ profile, isOwn }: Props) {
       {isFullProfile(profile) ? (
         <Column gutter style={styles.details}>
           {profile.bio !== null && (
-            <Text color="textSecondary" style={styles.bio}>
+            <Text color="textSecondary" paragraph style={styles.bio}>
               {limitLineCount(collapseBlankLines(profile.bio), MAX_BIO_LINE_COUNT)}
             </Text>
           )}

@@ -19,6 +19,8 @@ type Props = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
+  /** Leaves the alignment of a full-width paragraph to the platform, which may follow its script. */
+  paragraph?: boolean;
   /** Gives all digits one width, so that a changing number does not move its neighbours. */
   tabular?: boolean;
   /** Limits font scaling, for text in a container that cannot grow. */
@@ -29,6 +31,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   centered,
+  paragraph,
   tabular,
   compact,
   style,
@@ -41,6 +44,7 @@ export function Text({
       style={[
         textVariants[variant],
         { color: colors[color] },
+        !paragraph && styles.startAligned,
         centered && styles.centered,
         tabular && styles.tabular,
         style,
@@ -52,6 +56,9 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // Keeps a right-to-left name beside its avatar. Android does so by default, while iOS defaults to
+  // natural alignment. Both mirror 'left' in a right-to-left layout.
+  startAligned: { textAlign: 'left' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
