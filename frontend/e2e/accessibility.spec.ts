@@ -34,6 +34,7 @@ const SCENE_NAMES = [
   'delete-account-initial',
   'imports-refused',
   'import-preview',
+  'import-running',
   'import-paused',
   'import-finished',
   'feed-spoilers',

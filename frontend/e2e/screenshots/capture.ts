@@ -2,7 +2,7 @@
 // To capture a subset: npm run screenshots -- --grep "feed-|history-pending"
 import path from 'node:path';
 
-import { COLOR_SCHEMES, setColorScheme } from './rendering';
+import { COLOR_SCHEMES, scrollToElement, setColorScheme } from './rendering';
 import { test as base } from './sceneContext';
 import { SCENES } from './scenes';
 import { REAL_CATALOG_SCENES } from './scenes/realCatalog';
@@ -33,9 +33,10 @@ for (const [name, openScene] of Object.entries(scenes)) {
     }
 
     await emulatePhone(LARGE_PHONE);
-    await openScene(sceneContext);
+    const scrollTarget = await openScene(sceneContext);
     for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
       await emulatePhone(phone);
+      if (scrollTarget) await scrollToElement(scrollTarget);
       for (const scheme of COLOR_SCHEMES) {
         await setColorScheme(page, scheme);
         const fileName = `${name}.${phone.viewport.width}.${scheme}.png`;

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { type EpisodeListItem, listPodcastEpisodes } from '@/services/api/generated';
 
@@ -23,8 +23,8 @@ export type SceneContext = {
   createUser: () => Promise<TestUser>;
 };
 
-/** Brings one screen into one state. */
-type Scene = (context: SceneContext) => Promise<void>;
+/** Brings one screen into one state. A returned element is scrolled into view at each phone size. */
+type Scene = (context: SceneContext) => Promise<Locator | void>;
 export type Scenes = Record<string, Scene>;
 
 export const test = base.extend<{ sceneContext: SceneContext }>({

@@ -1,9 +1,9 @@
 // Logs that have not reached the server. None ever does, so the seeded account is unchanged.
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { takeUnratedEpisode } from '../../support/catalog';
-import { getButton, getHeading, getText, selectTab } from '../../support/locators';
-import { scrollToElement, waitUntilLoaded } from '../rendering';
+import { getButton, getHeading, selectTab } from '../../support/locators';
+import { waitUntilLoaded } from '../rendering';
 import { failRequests } from '../responses';
 import { openScreen, type SceneContext, type Scenes } from '../sceneContext';
 
@@ -17,18 +17,24 @@ async function saveNewLog(context: SceneContext): Promise<void> {
   await getButton(page, 'Save').click();
 }
 
-async function createPendingLog(context: SceneContext): Promise<void> {
+async function waitForLogCard(page: Page, status: string): Promise<Locator> {
+  const card = page.getByRole('region').or(page.getByRole('article')).filter({ hasText: status });
+  await expect(card).toBeVisible();
+  return card;
+}
+
+async function createPendingLog(context: SceneContext): Promise<Locator> {
   const { page, server } = context;
   await page.route(`${server.url}/logs/*`, (route) => route.abort());
   await page.route(`${server.url}/health`, (route) => route.abort());
   await saveNewLog(context);
-  await scrollToElement(getText(page, 'Pending'));
+  return waitForLogCard(page, 'Pending');
 }
 
-async function createRefusedLog(context: SceneContext): Promise<void> {
+async function createRefusedLog(context: SceneContext): Promise<Locator> {
   await failRequests(context, '/logs/*', { status: 404, code: 'not_found' });
   await saveNewLog(context);
-  await scrollToElement(getText(context.page, 'Not saved'));
+  return waitForLogCard(context.page, 'Not saved');
 }
 
 async function openUnsentLogs(page: Page): Promise<void> {
