@@ -11,6 +11,7 @@ import { isRefusal } from '@/services/offline/OutboxTable';
 import { useToday } from '@/stores/clockStore';
 import { formatDay } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
+import { collapseBlankLines } from '@/utils/text';
 
 import { DraftNote } from './DraftNote';
 import { LogMarks } from './LogMarks';
@@ -36,7 +37,7 @@ export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
       </Row>
       {/* A short review shares its line with the button. */}
       <Row gap="sm" wrap>
-        {log.review !== null && <Text style={styles.review}>{log.review}</Text>}
+        {log.review !== null && <Text style={styles.review}>{collapseBlankLines(log.review)}</Text>}
         <UnsentBadge episodeId={episode.id} />
         <DraftNote episodeId={episode.id} />
         <Button

@@ -14,7 +14,7 @@ import {
   type LogFormValues,
 } from '@/services/logs/logForm';
 import { useDependencies } from '@/services/platform/dependencies';
-import { showToast } from '@/services/platform/toasts';
+import { hideToast, showToast } from '@/services/platform/toasts';
 import { formatIsoDate } from '@/utils/dates';
 
 import { useModalExit } from './useModalExit';
@@ -59,6 +59,7 @@ export function useLogEditor(episode: EpisodeListItem) {
   );
 
   async function submitWrite(write: LogWrite | null) {
+    hideToast();
     try {
       await outbox.enqueueLogWrite(episode, write);
     } catch {
