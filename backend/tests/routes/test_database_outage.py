@@ -8,6 +8,8 @@ from afterlisten.errors import DatabaseUnavailableError
 from dev.databases import run_database_command
 from tests.locks import start_conflicting_request
 
+PATH_PER_POOL = ["/me", "/feed"]
+
 # The second argument waits for up to 5 seconds until each process has exited.
 TERMINATE_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
@@ -27,18 +29,22 @@ async def refuse_connections(database_url):
     await run_database_command(database_url, "ALTER DATABASE {name} ALLOW_CONNECTIONS true")
 
 
-async def test_request_during_an_outage_is_told_when_to_retry(client, viewer, refuse_connections):
-    response = await client.get("/me", headers=viewer.headers)
+@pytest.mark.parametrize("path", PATH_PER_POOL)
+async def test_request_during_an_outage_is_told_when_to_retry(
+    client, path, viewer, refuse_connections
+):
+    response = await client.get(path, headers=viewer.headers)
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
     assert response.headers["Retry-After"] == "2"
 
 
-async def test_closed_pooled_connection_is_replaced(client, viewer, owner_connection):
-    await client.get("/me", headers=viewer.headers)
+@pytest.mark.parametrize("path", PATH_PER_POOL)
+async def test_closed_pooled_connection_is_replaced(client, path, viewer, owner_connection):
+    await client.get(path, headers=viewer.headers)
     await owner_connection.execute(TERMINATE_CONNECTIONS, {"wait_event_type": "Client"})
 
-    assert (await client.get("/me", headers=viewer.headers)).status_code == 200
+    assert (await client.get(path, headers=viewer.headers)).status_code == 200
 
 
 async def test_connection_lost_during_a_statement_is_a_503(
