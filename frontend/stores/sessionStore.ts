@@ -8,6 +8,10 @@ export function getSession(): Session | null {
   return useSessionStore.getState().session;
 }
 
+export function isSignedInAs(userId: string): boolean {
+  return getSession()?.userId === userId;
+}
+
 /** useAppStartup writes every change to the secure store. */
 export function setSession(session: Session | null): void {
   useSessionStore.setState({ session });

@@ -60,6 +60,20 @@ describe('returning to a screen', () => {
     expect(await screen.findByRole('button', { name: '2 followers' })).toBeOnTheScreen();
   });
 
+  it('keeps the row of a person who was just unfollowed', async () => {
+    const row = { id: 'user-3', handle: 'noor', display_name: 'Noor', is_followed: true };
+    setResponse('GET /users/user-1/following', { body: { ...EMPTY_PAGE, items: [row] } });
+    setResponse('DELETE /follows/user-3', { body: {} });
+    launchApp('/user/user-1/following');
+    fireEvent.press(await screen.findByText('Unfollow'));
+    setResponse('GET /users/user-1/following', { body: EMPTY_PAGE });
+    await selectTab('Search');
+
+    await selectTab('Feed');
+
+    expect(screen.getByText('Noor')).toBeOnTheScreen();
+  });
+
   it('does not refetch the rows of Feed', async () => {
     await openProfile();
     await advanceTime(PAST_STALE_TIME_MS);

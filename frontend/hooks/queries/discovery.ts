@@ -8,7 +8,12 @@ import {
   listTrendingPodcasts,
 } from '@/services/api/generated';
 
-import { createQuery, getCatalogPollInterval, useListQuery } from './queryHelpers';
+import {
+  createQuery,
+  getCatalogPollInterval,
+  skipFocusRefetch,
+  useListQuery,
+} from './queryHelpers';
 
 /** The prefix of the discovery lists that a log changes. */
 export const DISCOVERY_KEY = ['discovery'];
@@ -50,6 +55,8 @@ export function useTrendingPodcasts() {
 
 export function useSuggestedUsers() {
   return useListQuery(
-    createQuery(['suggested-users'], 'recent', (signal) => listSuggestedUsers({ signal })),
+    skipFocusRefetch(
+      createQuery(['suggested-users'], 'recent', (signal) => listSuggestedUsers({ signal })),
+    ),
   );
 }

@@ -15,7 +15,7 @@ import { isRefetchable } from '@/services/api/queryClient';
 import { ALL_EPISODES_KEY } from './episodes';
 import { checkForNewEntries, removeFeedEntries, showFolloweeEntries } from './feed';
 import { createProfileQuery, getUserKey, isFullProfile, updateCachedUser } from './profiles';
-import { createPagedQuery, usePagedQuery } from './queryHelpers';
+import { createPagedQuery, skipFocusRefetch, usePagedQuery } from './queryHelpers';
 
 export type FollowDirection = 'followers' | 'following';
 
@@ -27,7 +27,7 @@ function createFollowListQuery(userId: string, direction: FollowDirection) {
 }
 
 export function useFollowList(userId: string, direction: FollowDirection) {
-  return usePagedQuery(createFollowListQuery(userId, direction));
+  return usePagedQuery(skipFocusRefetch(createFollowListQuery(userId, direction)));
 }
 
 /** Adds a new follow to the lists that are open behind the current screen or in another tab. */

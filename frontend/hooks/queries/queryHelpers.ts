@@ -13,7 +13,7 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 
 import { exceedsRetainedPages, flattenPages, type Page } from '@/services/api/pages';
 import { refetchStaleQuery, type Retention } from '@/services/api/queryClient';
-import { getSession } from '@/stores/sessionStore';
+import { isSignedInAs } from '@/stores/sessionStore';
 
 const UNPERSISTED_GC_TIME_MS = 5 * 60_000;
 const CATALOG_POLL_INTERVAL_MS = 1500;
@@ -42,7 +42,7 @@ function getRetentionOptions(retention: Retention) {
 
 /** The viewer's own data is always available offline. */
 export function getUserRetention(userId: string): Retention {
-  return userId === getSession()?.userId ? 'pinned' : 'recent';
+  return isSignedInAs(userId) ? 'pinned' : 'recent';
 }
 
 /** The server answers from its cache while it refreshes it, so ask again until it ends. */
@@ -95,6 +95,11 @@ function useRefetchOnFocus(queryKey: QueryKey): void {
   const navigation = useContext(NavigationContext);
   const handleFocus = useEffectEvent(() => refetchStaleQuery(queryClient, queryKey));
   useEffect(() => navigation?.addListener('focus', () => handleFocus()), [navigation]);
+}
+
+/** For a list whose rows must survive a visit to another screen, so that a tap can be undone. */
+export function skipFocusRefetch<TOptions extends { meta?: object }>(options: TOptions): TOptions {
+  return { ...options, meta: { ...options.meta, skipsFocusRefetch: true } };
 }
 
 /** useQuery that also refetches stale data when its screen regains navigation focus. */

@@ -16,7 +16,7 @@ export type Retention = 'none' | 'recent' | 'pinned';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { retention: Retention };
+    queryMeta: { retention?: Retention; skipsFocusRefetch?: boolean };
   }
 }
 
@@ -71,7 +71,10 @@ export function createQueryClient(): QueryClient {
 export function refetchStaleQuery(queryClient: QueryClient, queryKey: QueryKey): void {
   if (!onlineManager.isOnline()) return;
   const predicate = (query: Query) =>
-    query.meta?.retention !== 'none' && query.isStaleByTime(STALE_TIME_MS) && isRefetchable(query);
+    query.meta?.retention !== 'none' &&
+    !query.meta?.skipsFocusRefetch &&
+    query.isStaleByTime(STALE_TIME_MS) &&
+    isRefetchable(query);
   void queryClient.refetchQueries({ queryKey, exact: true, predicate }, { cancelRefetch: false });
 }
 
