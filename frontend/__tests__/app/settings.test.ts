@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Appearance, Linking } from 'react-native';
 
 import type { ImportDetail } from '@/services/api/generated';
+import { setSession } from '@/stores/sessionStore';
 
 import { advanceTime, launchApp, storeSession } from '../support/app';
 import { getRequests, setResponse } from '../support/network';
@@ -109,6 +110,17 @@ describe('export', () => {
       expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: 'text/csv' }),
     );
     expect(Buffer.from(file.bytesSync())).toEqual(content);
+  });
+
+  it('shares nothing when the response arrives after a sign-out', async () => {
+    setResponse('GET /me/export', { body: Buffer.from('review') });
+    await pressButton(/^Export logs/);
+
+    act(() => setSession(null));
+    await advanceTime(1000);
+
+    expect(getRequests('GET /me/export')).toHaveLength(1);
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 
   it('shares nothing when the request fails', async () => {

@@ -1,14 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useAccount } from '@/hooks/account/useAccount';
 import { getErrorMessage } from '@/services/api/errors';
 import { exportData } from '@/services/api/generated';
 import { useDependencies } from '@/services/platform/dependencies';
 import { hideToast, showToast } from '@/services/platform/toasts';
+import { isSignedInAs } from '@/stores/sessionStore';
 
 const EXPORT_TIMEOUT_MS = 2 * 60_000;
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
 
 export function useExport(format: keyof typeof MIME_TYPES) {
+  const { userId } = useAccount();
   const { shareFile } = useDependencies();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
@@ -18,6 +21,8 @@ export function useExport(format: keyof typeof MIME_TYPES) {
         responseType: 'arraybuffer',
         timeout: EXPORT_TIMEOUT_MS,
       });
+      // After a sign-out, the account's data must not be written to the phone or shared.
+      if (!isSignedInAs(userId)) return;
       await shareFile({
         name: `afterlisten.${format}`,
         mimeType: MIME_TYPES[format],

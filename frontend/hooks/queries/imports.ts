@@ -1,6 +1,7 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useAccount } from '@/hooks/account/useAccount';
 import { goBack } from '@/hooks/useAppNavigation';
 import { getErrorMessage, getRetryAfterMs } from '@/services/api/errors';
 import {
@@ -16,6 +17,7 @@ import {
 import { isRefetchable } from '@/services/api/queryClient';
 import { useDependencies } from '@/services/platform/dependencies';
 import { hideToast, showToast } from '@/services/platform/toasts';
+import { isSignedInAs } from '@/stores/sessionStore';
 import { formatQuantity, joinDetails } from '@/utils/format';
 
 import { createPagedQuery, createQuery, usePagedQuery } from './queryHelpers';
@@ -77,8 +79,11 @@ export function useImportConfirmation(importId: string) {
 /** Imports one podcast after another while the caller is mounted, and stops at an error. */
 export function useImportRunner(importId: string) {
   const queryClient = useQueryClient();
+  const { userId } = useAccount();
   const { mutate, data, status, error } = useMutation({
     async mutationFn({ isResuming }: { isResuming: boolean }) {
+      // A retry outlives the screen, and would be sent with the next account's token.
+      if (!isSignedInAs(userId)) throw new Error(`User ${userId} is not signed in.`);
       // A failed step reorders the podcasts, and one whose response was lost completes a podcast.
       if (isResuming)
         await queryClient.fetchQuery({ ...createImportQuery(importId), staleTime: 0 });
