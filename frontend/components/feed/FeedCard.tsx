@@ -38,7 +38,12 @@ export function FeedCard({ entry }: { entry: LogEntry }) {
                 {episode.title}
               </Text>
               {visibleReview !== null && (
-                <Text color="textSecondary" numberOfLines={REVIEW_LINE_COUNT} style={styles.review}>
+                <Text
+                  color="textSecondary"
+                  paragraph
+                  numberOfLines={REVIEW_LINE_COUNT}
+                  style={styles.review}
+                >
                   {visibleReview}
                 </Text>
               )}

@@ -37,7 +37,11 @@ export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
       </Row>
       {/* A short review shares its line with the button. */}
       <Row gap="sm" wrap>
-        {log.review !== null && <Text style={styles.review}>{collapseBlankLines(log.review)}</Text>}
+        {log.review !== null && (
+          <Text paragraph style={styles.review}>
+            {collapseBlankLines(log.review)}
+          </Text>
+        )}
         <UnsentBadge episodeId={episode.id} />
         <DraftNote episodeId={episode.id} />
         <Button

@@ -51,7 +51,11 @@ export function UnsentLogCard({ entry, children }: { entry: OutboxEntry; childre
           </Text>
         )}
       </Row>
-      {log?.review && <Text selectable>{collapseBlankLines(log.review)}</Text>}
+      {log?.review && (
+        <Text paragraph selectable>
+          {collapseBlankLines(log.review)}
+        </Text>
+      )}
       <Text variant="caption" color="textTertiary">
         {STATUS_EXPLANATIONS[entry.status]}
       </Text>
