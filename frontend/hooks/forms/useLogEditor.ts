@@ -15,6 +15,7 @@ import {
 } from '@/services/logs/logForm';
 import { useDependencies } from '@/services/platform/dependencies';
 import { hideToast, showToast } from '@/services/platform/toasts';
+import { updateClock } from '@/stores/clockStore';
 import { formatIsoDate } from '@/utils/dates';
 
 import { useModalExit } from './useModalExit';
@@ -24,6 +25,8 @@ export function useLogEditor(episode: EpisodeListItem) {
   const { confirmAction } = useDependencies();
   const log = useViewerLog(episode);
   const [openedOn] = useState(() => formatIsoDate(new Date()));
+  // Just after midnight, the app's clock can still be on the day before `openedOn`.
+  useEffect(() => updateClock(), []);
   const [restoredDraft] = useState(() => drafts.store.getState()[episode.id]);
 
   const savedValues = buildFormValues(log, openedOn);
