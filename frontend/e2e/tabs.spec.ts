@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { launchApp } from './support/fixtures';
-import { getButton, getHeading, getRow, getText, selectTab } from './support/locators';
+import { getButton, getHeading, getRegion, getRow, getText, selectTab } from './support/locators';
 import { postLog, postNumberedReviews, scrollToRow, test } from './support/social';
 
 test('Find people opens an empty People search in place of the Search tab’s screens', async ({
@@ -11,9 +11,7 @@ test('Find people opens an empty People search in place of the Search tab’s sc
   await launchApp(page, user);
   await selectTab(page, 'Search');
   await page.getByRole('searchbox').fill('Daily Detour');
-  await getButton(page, /^The Daily Detour/)
-    .first()
-    .click();
+  await getButton(getRegion(page, 'Podcasts'), /^The Daily Detour/).click();
   await expect(getButton(page, 'Back')).toBeVisible();
   await selectTab(page, 'Feed');
 

@@ -38,9 +38,6 @@ export const test = base.extend<{ sceneContext: SceneContext }>({
     const viewer = await createUser('tape_hiss');
     const otherUser = await createUser('long_commute');
     await provide({ page, server, viewer, otherUser, createUser });
-    // Offline first, so that a pending write is not sent once its route is removed.
-    await page.context().setOffline(true);
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 });
 

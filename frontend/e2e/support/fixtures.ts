@@ -48,6 +48,14 @@ export const test = base.extend<Fixtures, { isSeeded: boolean; server: DevServer
     await server.setCatalogFault('none');
   },
 
+  async page({ page }, provide) {
+    await provide(page);
+    // Offline first, so that a pending write is not sent once its route is removed.
+    await page.context().setOffline(true);
+    // A route handler that is still running would fail the test when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   async createUser({ server }, provide) {
     await provide((handle, displayName) => signInUser(server.url, handle, displayName));
   },
