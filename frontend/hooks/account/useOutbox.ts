@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { EpisodeListItem } from '@/services/api/generated';
@@ -24,15 +25,26 @@ export function useViewerLog(episode: EpisodeListItem): LogValues | null {
   return entry ? applyLogWrite(episode.viewer_log, entry) : episode.viewer_log;
 }
 
-/** The unsent changes to the logs of `userId`. Only the viewer has any. */
-export function useUnsentChanges(userId: string): LogChange[] {
+function useEntryChanges(userId: string, entries: OutboxEntry[]): LogChange[] {
   const viewerId = useAccount().userId;
-  const entries = useOutboxEntries();
   if (userId !== viewerId) return [];
   return entries.map((entry) => ({
     episode: entry.episode,
     log: applyLogWrite(entry.episode.viewer_log, entry),
   }));
+}
+
+/** The unsent changes to the logs of `userId`. Only the viewer has any. */
+export function useUnsentChanges(userId: string): LogChange[] {
+  return useEntryChanges(userId, useOutboxEntries());
+}
+
+/**
+ * The same in a later render, so that a list behind the Log Editor does not delay its closing.
+ * A change can then be in the cache as well, so applying it twice must have no effect.
+ */
+export function useDeferredUnsentChanges(userId: string): LogChange[] {
+  return useEntryChanges(userId, useDeferredValue(useOutboxEntries()));
 }
 
 /** Whether `entry` will create a log, which also takes its episode out of Listen later. */

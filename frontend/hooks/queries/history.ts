@@ -1,7 +1,7 @@
 import { type Query, type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useUnsentChanges } from '@/hooks/account/useOutbox';
+import { useDeferredUnsentChanges } from '@/hooks/account/useOutbox';
 import { listLogYears, listUserLogs } from '@/services/api/generated';
 import { flattenPages, type Page, type PagedData, truncatePages } from '@/services/api/pages';
 import { isRefetchable } from '@/services/api/queryClient';
@@ -45,7 +45,7 @@ export function createHistoryQuery(userId: string, filter: HistoryFilter) {
 
 export function useHistory(userId: string, filter: HistoryFilter): PagedResult<HistoryEntry> {
   const { pages, ...result } = usePagedQuery(createHistoryQuery(userId, filter));
-  const unsentChanges = useUnsentChanges(userId);
+  const unsentChanges = useDeferredUnsentChanges(userId);
   if (!pages || unsentChanges.length === 0) return result;
   const changedPages = unsentChanges.reduce(
     (current, change) => applyChangeToHistory(current, change, filter),
@@ -81,7 +81,7 @@ export function createLogYearsQuery(userId: string) {
 /** The years that have logs, newest first. */
 export function useLogYears(userId: string): number[] {
   const { data } = useScreenQuery(createLogYearsQuery(userId));
-  const unsentYears = useUnsentChanges(userId).flatMap(({ log }) =>
+  const unsentYears = useDeferredUnsentChanges(userId).flatMap(({ log }) =>
     log ? getListenedYear(log) : [],
   );
   return [...new Set([...(data?.years ?? []), ...unsentYears])].sort(
