@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import type { UserProfile } from '@/services/api/generated';
 
+import { pressAlertButton } from '../support/alerts';
 import { advanceTime, launchApp, storeSession } from '../support/app';
 import { getRequests, setResponse } from '../support/network';
 
@@ -26,7 +27,7 @@ function setProfile(values: Partial<UserProfile> = {}) {
     is_followed: false,
     ...values,
   };
-  setResponse('GET /users/user-2', { body });
+  setResponse(`GET /users/${body.id}`, { body });
 }
 
 async function openProfile() {
@@ -95,4 +96,21 @@ it('hides the error of a failed follow when the user tries again', async () => {
   fireEvent.press(screen.getByText('Follow'));
 
   expect(screen.queryByText(/^Couldn’t follow/)).not.toBeOnTheScreen();
+});
+
+it('keeps the screen behind Edit Profile open when a save ends after Discard', async () => {
+  setProfile({ id: 'user-1', display_name: 'Old name' });
+  setResponse('PATCH /me', { body: { id: 'user-1', display_name: 'New name', bio: null } });
+  await openProfile();
+  act(() => router.push('/edit-profile'));
+  fireEvent.changeText(await screen.findByDisplayValue('Old name'), 'New name');
+  await advanceTime(100);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Cancel' })));
+  await act(async () => pressAlertButton('Discard'));
+  await advanceTime(100);
+
+  expect(getRequests('PATCH /me')).toHaveLength(1);
+  expect(screen.getByRole('button', { name: '0 followers' })).toBeOnTheScreen();
 });

@@ -47,7 +47,7 @@ export function useLogEditor(episode: EpisodeListItem) {
   );
 
   const storeDraft = useEffectEvent((values: LogFormValues) => {
-    if (isClosing) return;
+    if (isClosing()) return;
     // A new log's default date is stored too, because the draft may be restored on another day.
     const draft = {
       ...(!log && { listened_on: values.listened_on }),

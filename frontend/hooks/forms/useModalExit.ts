@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useRef } from 'react';
 
 import { goBack } from '@/hooks/useAppNavigation';
 import { useDependencies } from '@/services/platform/dependencies';
@@ -12,9 +12,11 @@ import { useDependencies } from '@/services/platform/dependencies';
 export function useModalExit(hasUnsavedChanges: boolean, onDiscard?: () => void) {
   const navigation = useNavigation();
   const { confirmAction } = useDependencies();
-  const [isClosing, setIsClosing] = useState(false);
+  // As state, it would render the form and its navigator once more before the modal closes.
+  const isClosingRef = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges && !isClosing, async ({ data }) => {
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isClosingRef.current) return navigation.dispatch(data.action);
     const isConfirmed = await confirmAction({
       title: 'Discard your changes?',
       message: 'They haven’t been saved.',
@@ -26,9 +28,12 @@ export function useModalExit(hasUnsavedChanges: boolean, onDiscard?: () => void)
     navigation.dispatch(data.action);
   });
 
-  useEffect(() => {
-    if (isClosing) goBack();
-  }, [isClosing]);
+  function closeModal() {
+    // A save can end after the user has left, and must not close the screen that is open then.
+    if (isClosingRef.current || !navigation.isFocused()) return;
+    isClosingRef.current = true;
+    goBack();
+  }
 
-  return { isClosing, closeModal: () => setIsClosing(true) };
+  return { isClosing: () => isClosingRef.current, closeModal };
 }
