@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, column, false
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, column, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from afterlisten.db.functions import normalize_search_text
@@ -49,7 +49,12 @@ class Episode(Base):
         Index(None, "podcast_id", "published_at", "id"),
         # Lets statistics read the episodes of a user's logs with index-only scans.
         Index("ix_episodes_durations", "id", postgresql_include=["podcast_id", "duration_sec"]),
-        build_search_index("episodes", "title"),
+        Index(
+            None,
+            "search_title",
+            postgresql_using="gin",
+            postgresql_ops={"search_title": "gin_trgm_ops"},
+        ),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
@@ -63,3 +68,6 @@ class Episode(Base):
     guid: Mapped[str | None]
     enclosure_url: Mapped[str | None]
     cached_at: Mapped[CurrentTimestamp]
+    search_title: Mapped[str] = mapped_column(
+        Computed("normalize_search_text(title)", persisted=True)
+    )

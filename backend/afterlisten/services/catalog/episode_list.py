@@ -95,7 +95,7 @@ def build_page_statement(sort: EpisodeSort, has_query: bool) -> Executable:
     if sort == "top_rated":
         statement = statement.join(RATING_TOTALS, true())
     if has_query:
-        statement = statement.where(contains_query(Episode.title))
+        statement = statement.where(contains_query(Episode.search_title))
     return statement
 
 

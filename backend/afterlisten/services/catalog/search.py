@@ -32,15 +32,20 @@ MAX_CANDIDATE_COUNT = 500
 TRIGRAM = re.compile(r"[^\W_]{3}")
 
 
-def contains_query(text: Expression) -> ColumnElement[bool]:
-    """Match `text` against the statement's `query` parameter."""
+def contains_query(normalized_text: Expression) -> ColumnElement[bool]:
+    """Match `normalized_text` against the statement's `query` parameter."""
     query = escape_search_query(bindparam("query", type_=Text()))
-    return normalize_search_text(text).contains(query)
+    return normalized_text.contains(query)
 
 
 PODCAST_CANDIDATES = (
     select(Podcast.id, Podcast.title, Podcast.author, Podcast.image_url)
-    .where(or_(contains_query(Podcast.title), contains_query(Podcast.author)))
+    .where(
+        or_(
+            contains_query(normalize_search_text(Podcast.title)),
+            contains_query(normalize_search_text(Podcast.author)),
+        )
+    )
     .limit(MAX_CANDIDATE_COUNT)
     .subquery()
 )
@@ -55,7 +60,7 @@ SEARCH_CACHED_PODCASTS = (
 
 EPISODE_CANDIDATES = (
     select(Episode.id, Episode.published_at)
-    .where(contains_query(Episode.title))
+    .where(contains_query(Episode.search_title))
     .limit(MAX_CANDIDATE_COUNT)
     .subquery()
 )
