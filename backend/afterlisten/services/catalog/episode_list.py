@@ -6,9 +6,10 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Executable, bindparam, func, select, true, tuple_
+from sqlalchemy import Executable, Text, bindparam, func, select, true, tuple_
 
 from afterlisten.db.database import Database
+from afterlisten.db.functions import normalize_search_text
 from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.errors import UnknownIdError
 from afterlisten.schemas.episodes import EpisodeSort, PodcastEpisodePage, RatedEpisode
@@ -19,7 +20,6 @@ from afterlisten.services.catalog.ratings import (
     select_rated_episode,
 )
 from afterlisten.services.catalog.scheduling import FRESH
-from afterlisten.services.catalog.search import contains_query
 from afterlisten.services.catalog.service import Catalog
 from afterlisten.services.pagination import (
     MAX_TIMESTAMP,
@@ -95,7 +95,9 @@ def build_page_statement(sort: EpisodeSort, has_query: bool) -> Executable:
     if sort == "top_rated":
         statement = statement.join(RATING_TOTALS, true())
     if has_query:
-        statement = statement.where(contains_query(Episode.search_title))
+        query = normalize_search_text(bindparam("query", type_=Text()))
+        # With LIKE, the planner also scans the trigram index, which spans the whole catalog.
+        statement = statement.where(func.strpos(Episode.search_title, query) > 0)
     return statement
 
 
