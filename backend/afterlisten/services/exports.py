@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Select, Text, select, tuple_
+from sqlalchemy import Select, Text, func, select, tuple_
 
 from afterlisten.db.database import Database
 from afterlisten.db.models.catalog import Episode, Podcast
@@ -20,24 +20,21 @@ from afterlisten.services.projections import Expression
 
 PAGE_SIZE = 2000
 
-# In the order of COLUMNS.
-SELECT_CSV_ROWS = (
-    select(
-        Podcast.id,
-        Podcast.title,
-        Episode.id,
-        Episode.title,
-        Episode.guid,
-        Log.listened_on,
-        Log.rating.cast(Text),
-        Log.favorite.cast(Text),
-        Log.spoiler.cast(Text),
-        Log.review,
-    )
-    .join_from(Log, Episode)
-    .join(Podcast)
-    .where(LOGS_SECTION.condition)
+# Unlike a join, a subquery runs only for the rows of a page, also while statistics are outdated.
+EPISODE_CELLS = (
+    select(func.row(Podcast.id, Podcast.title, Episode.id, Episode.title, Episode.guid))
+    .where(Episode.id == Log.episode_id, Podcast.id == Episode.podcast_id)
+    .scalar_subquery()
 )
+# In the order of COLUMNS.
+SELECT_CSV_ROWS = select(
+    EPISODE_CELLS,
+    Log.listened_on,
+    Log.rating.cast(Text),
+    Log.favorite.cast(Text),
+    Log.spoiler.cast(Text),
+    Log.review,
+).where(LOGS_SECTION.condition)
 
 
 async def fetch_pages(
@@ -60,8 +57,10 @@ async def fetch_pages(
         statement = first_page.where(tuple_(*sort_key) > rows[-1][column_count:])
 
 
-def escape_csv_row(row: Iterable[object]) -> list[object]:
-    return [escape_cell(cell) if isinstance(cell, str) else cell for cell in row]
+def format_csv_row(row: Sequence[Any]) -> list[object]:
+    episode_cells, *log_cells = row
+    cells = [*episode_cells, *log_cells]
+    return [escape_cell(cell) if isinstance(cell, str) else cell for cell in cells]
 
 
 def encode_csv_rows(rows: Iterable[Iterable[object]]) -> bytes:
@@ -74,7 +73,7 @@ async def stream_csv(database: Database, user_id: UUID) -> AsyncIterator[bytes]:
     # Without the byte order mark, Excel decodes the file in a legacy encoding.
     yield BOM_UTF8 + encode_csv_rows([COLUMNS])
     async for rows in fetch_pages(database, user_id, SELECT_CSV_ROWS, LOGS_SECTION.sort_key):
-        yield encode_csv_rows(map(escape_csv_row, rows))
+        yield encode_csv_rows(map(format_csv_row, rows))
 
 
 async def stream_json(database: Database, user_id: UUID) -> AsyncIterator[bytes]:
