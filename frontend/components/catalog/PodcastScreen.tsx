@@ -69,6 +69,8 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
 
   // The header is hidden during a search, because the keyboard would cover the matches below it.
   const isSearching = search.text !== '';
+  const isPodcastEmpty =
+    episodes.items?.length === 0 && !isSearching && summary.data?.episode_count === 0;
   const isHeaderVisible = !isScrolledPast && !isSearching;
   return (
     <Screen
@@ -101,19 +103,23 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
                 isLoading={podcastQuery.isFetching}
               />
             )}
-            <Column gutter style={styles.search}>
-              <SearchField
-                placeholder="Find an episode"
-                value={search.text}
-                onChangeText={search.setText}
-              />
-            </Column>
-            <ChipGroup
-              label="Sort episodes"
-              options={SORT_OPTIONS}
-              value={sort}
-              onChange={setSort}
-            />
+            {!isPodcastEmpty && (
+              <>
+                <Column gutter style={styles.search}>
+                  <SearchField
+                    placeholder="Find an episode"
+                    value={search.text}
+                    onChangeText={search.setText}
+                  />
+                </Column>
+                <ChipGroup
+                  label="Sort episodes"
+                  options={SORT_OPTIONS}
+                  value={sort}
+                  onChange={setSort}
+                />
+              </>
+            )}
             {firstPage?.is_refreshing && !episodes.error && (
               <Row gap="sm" gutter>
                 <Spinner />

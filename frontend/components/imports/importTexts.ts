@@ -14,7 +14,7 @@ export const IMPORT_SOURCES: Record<ImportSummary['source'], Source> = {
     name: 'Spotify',
     icon: MusicIcon,
     instructions:
-      'At spotify.com/account/privacy, request your “Extended streaming history”. Spotify emails you a ZIP file, which can take a few weeks.',
+      'Request your “Extended streaming history” at spotify.com/account/privacy. Spotify emails you a ZIP file, which can take a few weeks.',
   },
   csv: {
     name: 'CSV file',

@@ -42,14 +42,16 @@ export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
             {collapseBlankLines(log.review)}
           </Text>
         )}
-        <UnsentBadge episodeId={episode.id} />
-        <DraftNote episodeId={episode.id} />
-        <Button
-          title="Edit log"
-          size="small"
-          onPress={() => openLogEditor(episode)}
-          style={styles.editButton}
-        />
+        <Row gap="sm" wrap style={styles.controls}>
+          <UnsentBadge episodeId={episode.id} />
+          <DraftNote episodeId={episode.id} />
+          <Button
+            title="Edit log"
+            size="small"
+            onPress={() => openLogEditor(episode)}
+            style={styles.editButton}
+          />
+        </Row>
       </Row>
     </Panel>
   );
@@ -57,5 +59,6 @@ export function OwnLogCard({ episode }: { episode: EpisodeListItem }) {
 
 const styles = StyleSheet.create({
   review: { maxWidth: '100%' },
+  controls: { flexGrow: 1, maxWidth: '100%' },
   editButton: { marginLeft: 'auto' },
 });

@@ -12,7 +12,7 @@ import { formatNumber, pluralizeNoun } from '@/utils/format';
 export function ProfileCounts({ profile }: { profile: UserProfile }) {
   const [{ id, log_count, follower_count, following_count }] = useFollow(profile);
   return (
-    <Row wrap style={styles.counts}>
+    <Row style={styles.counts}>
       <CountLink
         count={log_count}
         noun={pluralizeNoun('log', log_count)}
@@ -45,5 +45,5 @@ function CountLink({ count, noun, href }: { count: number; noun: string; href: H
 const styles = StyleSheet.create({
   counts: { marginHorizontal: -spacing.sm },
   // Padding counts toward the minimum touch width. With a gap, that width would pad only "1 log".
-  count: { paddingHorizontal: spacing.sm },
+  count: { flexShrink: 1, paddingHorizontal: spacing.sm },
 });

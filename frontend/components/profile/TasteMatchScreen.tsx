@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Meter } from '@/components/ui/Meter';
 import { Panel } from '@/components/ui/Panel';
+import { PanelsPlaceholder } from '@/components/ui/PanelsPlaceholder';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
@@ -24,13 +25,22 @@ import { SparklesIcon } from '@/theme/icons';
 import { GUTTER } from '@/theme/metrics';
 import { formatQuantity, formatRating, joinLabels } from '@/utils/format';
 
+const SCORE_PANEL_HEIGHT = 144;
+
 export function TasteMatchScreen({ userId }: { userId: string }) {
   const query = useTasteMatch(userId);
   const handle = useProfile(userId).data?.handle ?? 'they';
 
   function renderContent() {
     if (!query.data)
-      return query.error ? <LoadFailure state={query} /> : <EpisodeRowsPlaceholder />;
+      return query.error ? (
+        <LoadFailure state={query} />
+      ) : (
+        <Column gap="lg">
+          <PanelsPlaceholder heights={[SCORE_PANEL_HEIGHT]} />
+          <EpisodeRowsPlaceholder />
+        </Column>
+      );
     const { percent, shared_count, agreements, disagreements } = query.data;
     const overlap = `You and ${handle} have both rated ${formatQuantity(shared_count, 'episode')}.`;
     if (percent === null) {

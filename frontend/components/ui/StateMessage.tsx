@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconComponent } from '@/theme/icons';
 import { radii, spacing } from '@/theme/metrics';
@@ -9,6 +9,9 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+// Below a header on a shorter screen, the icon's circle would push the text out of view.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 600;
 
 export type StateMessageProps = {
   icon: IconComponent;
@@ -28,9 +31,14 @@ export function StateMessage({
 }: StateMessageProps) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <Column align="center" gap="lg" style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+    <Column
+      align="center"
+      gap={isCompact ? 'sm' : 'lg'}
+      style={[styles.container, isCompact && styles.compact]}
+    >
+      <View style={!isCompact && [styles.circle, { backgroundColor: colors[background] }]}>
         <Icon icon={icon} size="xl" color={foreground} />
       </View>
       <Column gap="sm" style={styles.text}>
@@ -53,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
   },
+  compact: { paddingVertical: spacing.sm },
   circle: {
     width: 96,
     height: 96,

@@ -2,9 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LogEditor } from '@/components/editor/LogEditor';
 import { ModalScreen } from '@/components/shell/ModalScreen';
-import { FormPlaceholder } from '@/components/ui/FormPlaceholder';
 import { LoadFailure } from '@/components/ui/LoadFailure';
+import { PanelsPlaceholder } from '@/components/ui/PanelsPlaceholder';
 import { useEpisode } from '@/hooks/queries/episodes';
+
+const FIELD_HEIGHTS = [52, 176, 132];
 
 export default function LogEditorRoute() {
   const { episodeId } = useLocalSearchParams<{ episodeId: string }>();
@@ -13,7 +15,11 @@ export default function LogEditorRoute() {
   if (query.data) return <LogEditor key={episodeId} episode={query.data} />;
   return (
     <ModalScreen title="Log episode">
-      {query.error ? <LoadFailure state={query} isCatalog /> : <FormPlaceholder />}
+      {query.error ? (
+        <LoadFailure state={query} isCatalog />
+      ) : (
+        <PanelsPlaceholder heights={FIELD_HEIGHTS} />
+      )}
     </ModalScreen>
   );
 }
