@@ -1,5 +1,5 @@
 import { type Href, router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -11,8 +11,10 @@ import { formatNumber, pluralizeNoun } from '@/utils/format';
 
 export function ProfileCounts({ profile }: { profile: UserProfile }) {
   const [{ id, log_count, follower_count, following_count }] = useFollow(profile);
+  // Long counts move above their nouns. With enlarged text, even the nouns need several rows.
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
-    <Row style={styles.counts}>
+    <Row wrap={isTextEnlarged} style={styles.counts}>
       <CountLink
         count={log_count}
         noun={pluralizeNoun('log', log_count)}
@@ -45,5 +47,5 @@ function CountLink({ count, noun, href }: { count: number; noun: string; href: H
 const styles = StyleSheet.create({
   counts: { marginHorizontal: -spacing.sm },
   // Padding counts toward the minimum touch width. With a gap, that width would pad only "1 log".
-  count: { flexShrink: 1, paddingHorizontal: spacing.sm },
+  count: { flexShrink: 1, padding: spacing.sm },
 });
