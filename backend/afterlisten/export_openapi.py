@@ -1,7 +1,6 @@
 """Print the OpenAPI document: `python -m afterlisten.export_openapi > openapi.json`."""
 
 import json
-from typing import Any
 
 from pydantic import TypeAdapter
 
@@ -11,7 +10,7 @@ from afterlisten.schemas.imports import ImportUpload
 from afterlisten.schemas.live import LiveEvent
 
 
-def build_openapi_document() -> dict[str, Any]:
+def build_openapi_document() -> dict[str, object]:
     document = create_api().openapi()
     # OpenAPI cannot describe a WebSocket route, so the /live events are added as components.
     event_schema = TypeAdapter(LiveEvent).json_schema(

@@ -3,9 +3,11 @@
 import logging
 import traceback
 from collections.abc import Iterator
-from typing import Any
+from types import TracebackType
 
 import asyncpg
+
+ExceptionInfo = tuple[type[BaseException] | None, BaseException | None, TracebackType | None]
 
 # The fields of a PostgreSQL error that name schema objects. Its message and detail quote values.
 POSTGRES_ERROR_FIELDS = ["sqlstate", "table_name", "column_name", "constraint_name"]
@@ -31,7 +33,7 @@ def iterate_causes(error: BaseException | None) -> Iterator[BaseException]:
 
 class RedactingFormatter(logging.Formatter):
     # logging.Formatter defines this method's name.
-    def formatException(self, exc_info: tuple[Any, BaseException | None, Any]) -> str:  # noqa: N802
+    def formatException(self, exc_info: ExceptionInfo) -> str:  # noqa: N802
         return "\nCaused by ".join(
             f"{describe_error(error)}\n{''.join(traceback.format_tb(error.__traceback__))}".rstrip()
             for error in iterate_causes(exc_info[1])
@@ -43,7 +45,7 @@ def exclude_handshake_record(record: logging.LogRecord) -> bool:
     return '"WebSocket %s"' not in str(record.msg) and record.msg != "connection open"
 
 
-LOGGING_CONFIG: dict[str, Any] = {
+LOGGING_CONFIG: dict[str, object] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {

@@ -2,11 +2,11 @@
 
 import tomllib
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from pathlib import Path
 from random import Random
 from statistics import mean
-from typing import Any, NamedTuple
+from typing import NamedTuple, TypedDict
 from uuid import NAMESPACE_OID, UUID, uuid5
 
 from pydantic import BaseModel, TypeAdapter
@@ -14,7 +14,7 @@ from pydantic import BaseModel, TypeAdapter
 from dev.fictional_catalog import PODCASTS
 from dev.settings import DEV_SUBJECT_PREFIX
 
-RowValues = dict[str, Any]
+RowValues = dict[str, object]
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 HISTORY_DURATION = timedelta(days=548)
@@ -51,7 +51,21 @@ class SeedEpisode(NamedTuple):
     published_at: datetime
 
 
-def read_data_file(file_name: str) -> dict[str, Any]:
+class LogRow(TypedDict):
+    id: UUID
+    user_id: UUID
+    episode_id: int
+    listened_on: date
+    rating: float | None
+    review: str | None
+    spoiler: bool
+    favorite: bool
+    created_at: datetime
+    updated_at: datetime
+    posted_at: datetime
+
+
+def read_data_file(file_name: str) -> dict[str, object]:
     return tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))
 
 
@@ -121,7 +135,7 @@ def generate_rating(account: SeedAccount, episode: SeedEpisode, random: Random) 
     return min(10, max(1, round(rating * 2) / 2))
 
 
-def build_log_row(handle: str, episode: SeedEpisode, now: datetime) -> RowValues | None:
+def build_log_row(handle: str, episode: SeedEpisode, now: datetime) -> LogRow | None:
     """Return the log of `handle` for `episode`, or None if that account has not logged it."""
     account = ACCOUNTS[handle]
     review = REVIEWS.get(episode.title, {}).get(handle)
@@ -149,7 +163,7 @@ def build_log_row(handle: str, episode: SeedEpisode, now: datetime) -> RowValues
     }
 
 
-def build_log_rows(episodes: Sequence[SeedEpisode], now: datetime) -> list[RowValues]:
+def build_log_rows(episodes: Sequence[SeedEpisode], now: datetime) -> list[LogRow]:
     return [
         row
         for episode in episodes
@@ -159,8 +173,8 @@ def build_log_rows(episodes: Sequence[SeedEpisode], now: datetime) -> list[RowVa
     ]
 
 
-def build_like_rows(log_rows: Sequence[RowValues], now: datetime) -> list[RowValues]:
-    rows = []
+def build_like_rows(log_rows: Sequence[LogRow], now: datetime) -> list[RowValues]:
+    rows: list[RowValues] = []
     for handle, account in ACCOUNTS.items():
         user_id = derive_uuid(handle)
         followee_ids = {derive_uuid(followee) for followee in account.follows}

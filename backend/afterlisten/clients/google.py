@@ -108,6 +108,7 @@ class GoogleClient:
             # google-auth's jwt functions have no type annotations.
             header = jwt.decode_header(id_token)  # type: ignore[no-untyped-call]
             key_id = IdTokenHeader.model_validate(header).kid
+            # Untyped, like decode_header.
             claims = jwt.decode(  # type: ignore[no-untyped-call]
                 id_token,
                 certs=await self._certificate_cache.get_certificate(key_id),

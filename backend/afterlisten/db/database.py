@@ -2,7 +2,7 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from dataclasses import dataclass
-from typing import Any, NoReturn
+from typing import NoReturn, TypeVarTuple, overload
 from uuid import UUID
 
 import asyncpg
@@ -11,12 +11,15 @@ from sqlalchemy import CursorResult, Executable, NullPool, bindparam, event, fun
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.sql.selectable import TypedReturnsRows
 
 from afterlisten.db.errors import DATABASE_ERRORS, get_driver_error, is_transient_error
 from afterlisten.errors import DatabaseUnavailableError
 from afterlisten.logging_config import describe_error
 
 logger = logging.getLogger(__name__)
+
+ColumnTs = TypeVarTuple("ColumnTs")
 
 POOL_SIZE = 10
 GENERIC_PLAN_POOL_SIZE = 4
@@ -55,7 +58,19 @@ class UserTransaction:
     connection: AsyncConnection
     user_id: UUID
 
-    async def execute(self, statement: Executable, **parameters: object) -> CursorResult[Any]:
+    @overload
+    async def execute(
+        self, statement: TypedReturnsRows[*ColumnTs], **parameters: object
+    ) -> CursorResult[*ColumnTs]: ...
+
+    @overload
+    async def execute(
+        self, statement: Executable, **parameters: object
+    ) -> CursorResult[*tuple[object, ...]]: ...
+
+    async def execute(
+        self, statement: Executable, **parameters: object
+    ) -> CursorResult[*tuple[object, ...]]:
         return await self.connection.execute(statement, parameters)
 
 
@@ -134,8 +149,8 @@ class Database:
         )
 
     async def execute_with_generic_plan(
-        self, statement: Executable, **parameters: object
-    ) -> CursorResult[*tuple[Any, ...]]:
+        self, statement: TypedReturnsRows[*ColumnTs], **parameters: object
+    ) -> CursorResult[*ColumnTs]:
         """Run `statement` as a transaction of its own, without BEGIN, COMMIT or planning."""
         async with begin_transaction(self._generic_plan_engine) as connection:
             return await connection.execute(statement, parameters)

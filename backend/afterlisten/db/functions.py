@@ -1,6 +1,5 @@
 """Typed expressions for the SQL functions that the migrations define."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, Uuid, func, select
@@ -14,11 +13,11 @@ def is_visible_to_viewer(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bo
     return user_id.not_in(select(func.list_hidden_user_ids()))
 
 
-def normalize_search_text(text: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
+def normalize_search_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
     """Lowercase `text`, remove its accents and convert typographic punctuation to ASCII."""
     return func.normalize_search_text(text, type_=Text())
 
 
-def escape_search_query(query: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
+def escape_search_query(query: SQLColumnExpression[str]) -> ColumnElement[str]:
     """Normalize `query` and escape its LIKE wildcards, for use inside a LIKE pattern."""
     return func.escape_search_query(query, type_=Text())

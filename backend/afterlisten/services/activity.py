@@ -4,7 +4,18 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, bindparam, case, exists, func, literal, select, tuple_, union_all
+from sqlalchemy import (
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    case,
+    exists,
+    func,
+    literal,
+    select,
+    tuple_,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -48,7 +59,7 @@ def select_entries(
     kind: str,
     recipient_id: Expression,
     created_at: Expression,
-    actor_id: Expression,
+    actor_id: SQLColumnExpression[UUID],
     target_id: Expression,
 ) -> Select[str, datetime, UUID, UUID]:
     """Select the viewer's entries of one kind before the cursor, newest first."""

@@ -1,6 +1,6 @@
 """The community's ratings and reviews of one episode."""
 
-from typing import Any
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -67,8 +67,8 @@ SELECT_SUMMARY = SessionQuery(
 
 
 def select_review_sort_keys(
-    log: type[Log], is_followed: ColumnElement[bool], max_reviewed_at: ColumnElement[Any]
-) -> Select[bool, Any, UUID]:
+    log: type[Log], is_followed: ColumnElement[bool], max_reviewed_at: ColumnElement[datetime]
+) -> Select[bool, datetime | None, UUID]:
     # An imported review has no posted_at.
     reviewed_at = func.coalesce(log.posted_at, log.created_at)
     return (

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
 
 from sqlalchemy import ColumnElement, select
 
@@ -14,25 +13,30 @@ from afterlisten.db.models.community import ActivityReadMarker, Report
 from afterlisten.db.models.imports import HistoryImport, UploadedPodcast, UploadedRow
 from afterlisten.db.models.logs import ListenLaterItem, Log, LogWriteSequence
 from afterlisten.db.models.social import Block, Follow, Like
-from afterlisten.services.projections import Expression, build_json_object, select_user_summary
+from afterlisten.services.projections import (
+    Expression,
+    JsonExpression,
+    build_json_object,
+    select_user_summary,
+)
 
 
 @dataclass(frozen=True)
 class Section:
     name: str
-    item: ColumnElement[Any]
+    item: JsonExpression
     condition: ColumnElement[bool]
     # Unique among the rows that meet `condition`.
     sort_key: Sequence[Expression]
 
 
-def build_row_object(model: type[Base], **extra_fields: Expression) -> ColumnElement[Any]:
+def build_row_object(model: type[Base], **extra_fields: Expression) -> JsonExpression:
     """Include every column of `model` but the generated ones, so that a new one is exported."""
     columns = {column.name: column for column in model.__table__.c if column.computed is None}
     return build_json_object(**columns, **extra_fields)
 
 
-def select_episode(episode_id: Expression) -> ColumnElement[Any]:
+def select_episode(episode_id: Expression) -> JsonExpression:
     episode = build_json_object(
         title=Episode.title, guid=Episode.guid, podcast_id=Podcast.id, podcast_title=Podcast.title
     )

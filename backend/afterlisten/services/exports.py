@@ -5,13 +5,12 @@ import csv
 from codecs import BOM_UTF8
 from collections.abc import AsyncIterator, Iterable, Sequence
 from io import StringIO
-from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import Select, Text, func, select, tuple_
 
-from afterlisten.db.database import Database
+from afterlisten.db.database import ColumnTs, Database
 from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.db.models.logs import Log
 from afterlisten.services.csv_format import COLUMNS, escape_cell
@@ -40,9 +39,9 @@ SELECT_CSV_ROWS = select(
 async def fetch_pages(
     database: Database,
     user_id: UUID,
-    query: Select[*tuple[Any, ...]],
+    query: Select[*ColumnTs],
     sort_key: Sequence[Expression],
-) -> AsyncIterator[list[Sequence[Any]]]:
+) -> AsyncIterator[list[tuple[*ColumnTs]]]:
     """Yield the rows of `query` in the order of `sort_key`."""
     column_count = len(query.selected_columns)
     first_page = query.add_columns(*sort_key).order_by(*sort_key).limit(PAGE_SIZE)
@@ -57,7 +56,7 @@ async def fetch_pages(
         statement = first_page.where(tuple_(*sort_key) > rows[-1][column_count:])
 
 
-def format_csv_row(row: Sequence[Any]) -> list[object]:
+def format_csv_row(row: tuple[Iterable[object], *tuple[object, ...]]) -> list[object]:
     episode_cells, *log_cells = row
     cells = [*episode_cells, *log_cells]
     return [escape_cell(cell) if isinstance(cell, str) else cell for cell in cells]

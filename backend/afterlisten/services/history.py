@@ -2,7 +2,7 @@
 
 from datetime import date
 from functools import cache
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
@@ -45,7 +45,7 @@ SORT_COLUMNS: dict[HistorySort, dict[str, Expression]] = {
     "date": DATE_SORT_COLUMNS,
     "rating": {"rating": SORT_RATING, **DATE_SORT_COLUMNS},
 }
-SORT_KEYS: dict[HistorySort, TypeAdapter[tuple[Any, ...]]] = {
+SORT_KEYS: dict[HistorySort, TypeAdapter[tuple[object, ...]]] = {
     "date": TypeAdapter(tuple[date, CursorTimestamp, UUID]),
     "rating": TypeAdapter(tuple[CursorRating, date, CursorTimestamp, UUID]),
 }

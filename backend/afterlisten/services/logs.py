@@ -1,6 +1,6 @@
 """Saves and deletes the viewer's logs, and publishes each change to the viewer's followers."""
 
-from typing import Any, Literal
+from typing import Literal
 
 from sqlalchemy import bindparam, delete, false, func, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -87,7 +87,7 @@ async def delete_log(transaction: UserTransaction, episode_id: int) -> None:
         await publish_activity_change(transaction, log.user_id)
 
 
-def get_changed_values(log: LogRecord, write: LogWrite) -> dict[str, Any]:
+def get_changed_values(log: LogRecord, write: LogWrite) -> dict[str, object]:
     stored_values = log.model_dump()
     edited_values = write.model_dump(
         exclude_unset=True, exclude={"unchanged_fields", *write.unchanged_fields}
@@ -96,7 +96,7 @@ def get_changed_values(log: LogRecord, write: LogWrite) -> dict[str, Any]:
     return {name: value for name, value in values.items() if value != stored_values[name]}
 
 
-def clear_spoiler_without_review(values: dict[str, Any]) -> dict[str, Any]:
+def clear_spoiler_without_review(values: dict[str, object]) -> dict[str, object]:
     return values | {"spoiler": False} if values["review"] is None else values
 
 

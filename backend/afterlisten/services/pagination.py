@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from datetime import UTC, datetime
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
@@ -14,7 +14,7 @@ from afterlisten.schemas.common import ItemT, Page
 
 SortKeyT = TypeVar("SortKeyT")
 # Up to `page_size + 1` rows of the form (item, *sort key).
-Rows = Sequence[Sequence[Any]]
+Rows = Sequence[tuple[object, ...]]
 
 # Upper bounds of a sort key. They let the first page use the same statement as later pages.
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
@@ -57,7 +57,7 @@ def build_page(item_type: type[ItemT], rows: Rows, page_size: int) -> Page[ItemT
     )
 
 
-def build_page_json(rows: Rows, page_size: int) -> str:
+def build_page_json(rows: Sequence[tuple[str, *tuple[object, ...]]], page_size: int) -> str:
     """Return a Page as JSON. Each item must be JSON text, which is not parsed or validated."""
     items = ",".join(row[0] for row in rows[:page_size])
     next_cursor = to_json(build_next_cursor(rows, page_size)).decode()

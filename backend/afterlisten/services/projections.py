@@ -4,8 +4,7 @@ Each one is a scalar subquery on a primary key. A list query therefore only sele
 limits ids, and PostgreSQL builds objects for the returned rows alone.
 """
 
-from typing import Any
-
+from pydantic import JsonValue
 from sqlalchemy import (
     JSON,
     ColumnElement,
@@ -25,7 +24,8 @@ from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.db.models.logs import ListenLaterItem, Log
 from afterlisten.db.models.social import Follow, Like, like_counts
 
-Expression = SQLColumnExpression[Any]
+Expression = SQLColumnExpression[object]
+JsonExpression = ColumnElement[JsonValue]
 
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 
@@ -41,7 +41,7 @@ def format_timestamp(timestamp: Expression) -> ColumnElement[str]:
     return func.replace(text, inline_text(".000000"), inline_text(""), type_=Text())
 
 
-def build_json_object(**fields: Expression) -> ColumnElement[Any]:
+def build_json_object(**fields: Expression) -> JsonExpression:
     arguments: list[Expression] = []
     for name, expression in fields.items():
         arguments += [inline_text(name), expression]
@@ -61,13 +61,13 @@ def get_user_summary_fields(profile: type[Profile]) -> dict[str, Expression]:
     return {"id": profile.id, "handle": profile.handle, "display_name": profile.display_name}
 
 
-def select_user_summary(user_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
+def select_user_summary(user_id: Expression, **extra_fields: Expression) -> JsonExpression:
     profile = aliased(Profile)
     user = build_json_object(**get_user_summary_fields(profile), **extra_fields)
     return select(user).where(profile.id == user_id).correlate_except(profile).scalar_subquery()
 
 
-def select_user_list_item(user_id: Expression, **extra_fields: Expression) -> ColumnElement[Any]:
+def select_user_list_item(user_id: Expression, **extra_fields: Expression) -> JsonExpression:
     return select_user_summary(
         user_id, is_followed=is_following(VIEWER_ID, user_id), **extra_fields
     )
@@ -89,9 +89,7 @@ def get_log_record_fields(log: type[Log]) -> dict[str, Expression]:
     }
 
 
-def select_episode_list_item(
-    episode_id: Expression, **extra_fields: Expression
-) -> ColumnElement[Any]:
+def select_episode_list_item(episode_id: Expression, **extra_fields: Expression) -> JsonExpression:
     episode, podcast = aliased(Episode), aliased(Podcast)
     viewer_log = (
         select(build_json_object(**get_log_record_fields(Log)))
@@ -143,7 +141,7 @@ def get_authored_log_fields(log: type[Log]) -> dict[str, Expression]:
     }
 
 
-def select_log_entry(log_id: Expression) -> ColumnElement[Any]:
+def select_log_entry(log_id: Expression) -> JsonExpression:
     log = aliased(Log)
     entry = build_json_object(
         **get_authored_log_fields(log),
@@ -152,7 +150,7 @@ def select_log_entry(log_id: Expression) -> ColumnElement[Any]:
     return select(entry).where(log.id == log_id).correlate_except(log).scalar_subquery()
 
 
-def select_episode_review(log_id: Expression, is_followed: Expression) -> ColumnElement[Any]:
+def select_episode_review(log_id: Expression, is_followed: Expression) -> JsonExpression:
     log = aliased(Log)
     review = build_json_object(**get_authored_log_fields(log), is_followed=is_followed)
     return select(review).where(log.id == log_id).correlate_except(log).scalar_subquery()

@@ -4,16 +4,16 @@ PostgreSQL plans each once per connection, so a query must have one best plan fo
 """
 
 from dataclasses import dataclass
-from typing import Any
+from typing import Generic
 
 from sqlalchemy import Select, case, func, select
 
-from afterlisten.db.database import Database
+from afterlisten.db.database import ColumnTs, Database
 from afterlisten.services.sessions import SESSION_STATUS, SessionClaims, check_session_status
 
 
-class SessionQuery:
-    def __init__(self, query: Select[*tuple[Any, ...]]) -> None:
+class SessionQuery(Generic[*ColumnTs]):
+    def __init__(self, query: Select[*ColumnTs]) -> None:
         rows = query.with_only_columns(func.row(*query.selected_columns)).scalar_subquery()
         status = SESSION_STATUS.column_valued("status")
         # CASE makes PostgreSQL authenticate, and so set the viewer, before it runs the subquery.
@@ -25,7 +25,9 @@ class SessionReader:
     database: Database
     claims: SessionClaims
 
-    async def fetch_rows(self, query: SessionQuery, **parameters: object) -> list[tuple[Any, ...]]:
+    async def fetch_rows(
+        self, query: SessionQuery[*ColumnTs], **parameters: object
+    ) -> list[tuple[*ColumnTs]]:
         """Return the rows as the session's user, or raise if the session has ended."""
         result = await self.database.execute_with_generic_plan(
             query.statement, session_id=self.claims.session_id, **parameters

@@ -1,6 +1,6 @@
 """Uploaded listening histories."""
 
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, Text, text
@@ -89,6 +89,6 @@ class UploadedRow(Base):
     position: Mapped[int]
     row_number: Mapped[int | None]
     episode_title: Mapped[str]
-    listen: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    listen: Mapped[dict[str, object] | None] = mapped_column(JSONB(none_as_null=True))
     log_id: Mapped[UUID | None] = mapped_column(ForeignKey("logs.id", ondelete="CASCADE"))
     unmatched_reason: Mapped[str | None]

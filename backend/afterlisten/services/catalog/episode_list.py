@@ -2,7 +2,7 @@
 
 from dataclasses import asdict, dataclass
 from functools import cache
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
@@ -34,14 +34,14 @@ from afterlisten.services.projections import Expression
 @dataclass(frozen=True)
 class SortOrder:
     key_columns: list[Expression]
-    key_type: TypeAdapter[Any]
+    key_type: TypeAdapter[tuple[object, ...]]
     # The exclusive bound of the first page.
     initial_key: tuple[object, ...]
     is_descending: bool
 
 
-DATE_KEY_TYPE = TypeAdapter(tuple[CursorTimestamp, EpisodeId])
-SCORE_KEY_TYPE = TypeAdapter(
+DATE_KEY_TYPE: TypeAdapter[tuple[object, ...]] = TypeAdapter(tuple[CursorTimestamp, EpisodeId])
+SCORE_KEY_TYPE: TypeAdapter[tuple[object, ...]] = TypeAdapter(
     tuple[Annotated[float, Field(ge=0, le=10)], CursorTimestamp, EpisodeId]
 )
 SCORE = build_weighted_average(RATING_TOTALS.c.rating_sum, RATING_TOTALS.c.rating_count)

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterable
 from itertools import combinations
-from typing import Any
 
 from sqlalchemy import ARRAY, BigInteger, Integer, Row, Text, any_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -11,6 +10,8 @@ from afterlisten.clients.podcast_index_records import UNTITLED_EPISODE, EpisodeR
 from afterlisten.db.models.catalog import Episode
 
 IdentityKey = tuple[object, ...]
+# A row of SELECT_CANDIDATES.
+CandidateRow = Row[int, int, str | None, str | None, str]
 
 SELECT_CACHED_IDS = select(Episode.id).where(
     Episode.id == any_(bindparam("episode_ids", type_=ARRAY(BigInteger)))
@@ -30,7 +31,7 @@ SELECT_CANDIDATES = (
 )
 
 
-def list_identity_keys(episode: EpisodeRecord | Row[*tuple[Any, ...]]) -> list[IdentityKey]:
+def list_identity_keys(episode: EpisodeRecord | CandidateRow) -> list[IdentityKey]:
     """Episodes of one podcast share a key if two of GUID, enclosure URL and title are equal."""
     title = None if episode.title == UNTITLED_EPISODE else episode.title
     fields = {"guid": episode.guid, "enclosure_url": episode.enclosure_url, "title": title}

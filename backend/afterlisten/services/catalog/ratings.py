@@ -1,12 +1,10 @@
 """SQL expressions for the community ratings that catalog lists show and sort by."""
 
-from typing import Any
-
 from sqlalchemy import ColumnElement, Double, cast, func, select
 
 from afterlisten.db.models.catalog import Episode
 from afterlisten.db.models.logs import EpisodeRatingBucket, episode_rating_summary
-from afterlisten.services.projections import Expression, select_episode_list_item
+from afterlisten.services.projections import Expression, JsonExpression, select_episode_list_item
 
 PRIOR_RATING = 7
 PRIOR_RATING_COUNT = 5
@@ -31,7 +29,7 @@ def build_weighted_average(
     return cast(weighted_sum / cast(rating_count + PRIOR_RATING_COUNT, Double()), Double())
 
 
-def select_rated_episode(episode_id: Expression) -> ColumnElement[Any]:
+def select_rated_episode(episode_id: Expression) -> JsonExpression:
     summary = episode_rating_summary.alias()
     item = select_episode_list_item(
         summary.c.episode_id, avg_rating=summary.c.avg_rating, rating_count=summary.c.rating_count

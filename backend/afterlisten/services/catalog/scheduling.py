@@ -3,11 +3,12 @@
 import asyncio
 import logging
 import time
+import typing
 from collections.abc import AsyncIterator, Callable, Coroutine, Hashable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from functools import partial
-from typing import Any, TypeVar, TypeVarTuple
+from typing import TypeVar, TypeVarTuple
 from uuid import UUID
 
 from cachetools import TTLCache
@@ -18,6 +19,8 @@ logger = logging.getLogger(__name__)
 
 ResultT = TypeVar("ResultT")
 ArgumentTs = TypeVarTuple("ArgumentTs")
+# The function in a task's key determines its result type, which a dict's type cannot express.
+KeyedTask = asyncio.Task[typing.Any]  # noqa: TID251
 
 UNREPORTED_TASK_TTL_SECONDS = 30
 MAX_UNREPORTED_TASK_COUNT = 10_000
@@ -48,14 +51,14 @@ class TaskCoalescer:
 
     def __init__(self, refresh_wait_seconds: float) -> None:
         self._refresh_wait_seconds = refresh_wait_seconds
-        self._running_tasks: dict[Hashable, asyncio.Task[Any]] = {}
-        self._unreported_tasks: TTLCache[Hashable, asyncio.Task[Any]] = TTLCache(
+        self._running_tasks: dict[Hashable, KeyedTask] = {}
+        self._unreported_tasks: TTLCache[Hashable, asyncio.Task[object]] = TTLCache(
             MAX_UNREPORTED_TASK_COUNT, UNREPORTED_TASK_TTL_SECONDS
         )
 
     async def run_task(
         self,
-        function: Callable[[*ArgumentTs], Coroutine[Any, Any, ResultT]],
+        function: Callable[[*ArgumentTs], Coroutine[None, None, ResultT]],
         *arguments: *ArgumentTs,
     ) -> ResultT:
         # A cancelled caller must not cancel the task for the other callers.
@@ -64,7 +67,7 @@ class TaskCoalescer:
     async def run_refresh(
         self,
         viewer_id: UUID,
-        function: Callable[[*ArgumentTs], Coroutine[Any, Any, object]],
+        function: Callable[[*ArgumentTs], Coroutine[None, None, object]],
         *arguments: *ArgumentTs,
     ) -> RefreshStatus:
         """Wait up to `refresh_wait_seconds` for the task, then leave it running.
@@ -92,7 +95,7 @@ class TaskCoalescer:
 
     def _start_task(
         self,
-        function: Callable[[*ArgumentTs], Coroutine[Any, Any, ResultT]],
+        function: Callable[[*ArgumentTs], Coroutine[None, None, ResultT]],
         *arguments: *ArgumentTs,
     ) -> asyncio.Task[ResultT]:
         key = (function, arguments)
@@ -102,7 +105,7 @@ class TaskCoalescer:
             self._running_tasks[key] = task
         return self._running_tasks[key]
 
-    def _remove_task(self, key: Hashable, task: asyncio.Task[Any]) -> None:
+    def _remove_task(self, key: Hashable, task: asyncio.Task[object]) -> None:
         del self._running_tasks[key]
         error = None if task.cancelled() else task.exception()
         if error is not None and not isinstance(error, ApiError):

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from itertools import count, islice
-from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, func, insert, select, update
@@ -52,7 +51,7 @@ DELETE_OLDEST_PREVIEWS = delete(HistoryImport).where(
 
 def generate_rows(
     import_id: UUID, listens_by_podcast_id: dict[UUID, list[Listen]]
-) -> Iterator[dict[str, Any]]:
+) -> Iterator[dict[str, object]]:
     positions = count()
     for podcast_id, listens in listens_by_podcast_id.items():
         podcast_key = {"import_id": str(import_id), "import_podcast_id": str(podcast_id)}

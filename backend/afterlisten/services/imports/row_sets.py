@@ -1,13 +1,11 @@
 """Passes many rows to one statement, so that it is planned and its triggers fire only once."""
 
-from typing import Any
-
 from sqlalchemy import TableValuedAlias, bindparam, column, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import InstrumentedAttribute
 
 
-def build_row_set(*attributes: InstrumentedAttribute[Any]) -> TableValuedAlias:
+def build_row_set(*attributes: InstrumentedAttribute[object]) -> TableValuedAlias:
     """A table with the columns `attributes`, read from the `rows` parameter, a list of dicts."""
     return (
         func.jsonb_to_recordset(bindparam("rows", type_=JSONB))

@@ -4,7 +4,7 @@ import json
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import date
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field, ValidationError
@@ -84,7 +84,7 @@ class EpisodeTotal:
         return Listen(title, listened_on, partial_playback_ms=max(self.basic_ms, self.extended_ms))
 
 
-def load_rows(file_name: str, content: bytes) -> list[Any]:
+def load_rows(file_name: str, content: bytes) -> list[object]:
     # json.loads allocates up to 100 bytes for a value that takes two bytes of the file.
     if sum(map(content.count, [b",", b"[", b"{"])) > MAX_JSON_VALUE_COUNT:
         raise PayloadTooLargeError(f"There are too many entries in {file_name}. {EXPECTED_FILES}")
