@@ -2,7 +2,10 @@
 
 import asyncio
 import os
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
@@ -44,3 +47,15 @@ async def migrate_database(database_url: str) -> None:
     config = Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
     # migrations/env.py starts its own event loop.
     await asyncio.to_thread(command.upgrade, config, "head")
+
+
+@asynccontextmanager
+async def provide_temporary_database(name_prefix: str) -> AsyncIterator[str]:
+    """Yield the URL of a new, migrated database, and drop the database on exit."""
+    database_url = replace_database_name(get_database_url(), f"{name_prefix}_{uuid4().hex}")
+    await create_database(database_url)
+    try:
+        await migrate_database(database_url)
+        yield database_url
+    finally:
+        await drop_database(database_url)

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import httpx
 import pytest
 
@@ -18,14 +16,8 @@ CATALOG_TABLE_NAMES = ["episode_rating_buckets", "episodes", "podcasts"]
 
 @pytest.fixture(scope="session")
 async def database_url():
-    database_name = f"afterlisten_test_{uuid4().hex}"
-    url = databases.replace_database_name(databases.get_database_url(), database_name)
-    await databases.create_database(url)
-    try:
-        await databases.migrate_database(url)
+    async with databases.provide_temporary_database("afterlisten_test") as url:
         yield url
-    finally:
-        await databases.drop_database(url)
 
 
 @pytest.fixture(scope="session")

@@ -90,7 +90,7 @@ def terminate_connection(connection: AdaptedConnection, *_pool_objects: object) 
     connection.driver_connection.terminate()
 
 
-def report_outage(error: Exception) -> NoReturn:
+def raise_database_unavailable(error: Exception) -> NoReturn:
     logger.warning("The database is unavailable: %s", describe_error(get_driver_error(error)))
     raise DatabaseUnavailableError from error
 
@@ -123,7 +123,7 @@ async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncConnectio
             yield connection
     except DATABASE_ERRORS as error:
         if not is_connected or is_transient_error(error):
-            report_outage(error)
+            raise_database_unavailable(error)
         raise
 
 

@@ -76,7 +76,7 @@ async def provide_session_reader(
     try:
         yield SessionReader(database, claims)
     except (RequestValidationError, InvalidInputError):
-        # No query has run, and on every route an ended session takes precedence over bad input.
+        # No query has run, and on every route an ended session takes precedence over a 422.
         await require_session(database, claims)
         raise
 

@@ -25,7 +25,7 @@ async def delete_account(connection: AsyncConnection, user_id: UUID) -> None:
 
 
 async def publish_resync_to_followers(connection: AsyncConnection, user_id: UUID) -> None:
-    # A FollowersNotification would reach nobody, because the follows are deleted by the commit.
+    # A FollowersNotification would have no recipients, because the commit deletes the follows.
     result = await connection.scalars(
         select(Follow.follower_id).where(Follow.followee_id == user_id)
     )

@@ -1,4 +1,4 @@
-"""Suggestions of what to hear next. Each query starts from a capped candidate set."""
+"""New, top-rated and trending lists. Each query starts from a capped candidate set."""
 
 from dataclasses import asdict
 from datetime import timedelta

@@ -32,7 +32,12 @@ from afterlisten.services.pagination import (
     build_page,
     decode_cursor,
 )
-from afterlisten.services.projections import build_json_object, is_following, select_episode_review
+from afterlisten.services.projections import (
+    build_json_object,
+    build_reviewed_at,
+    is_following,
+    select_episode_review,
+)
 from afterlisten.services.session_queries import SessionQuery, SessionReader
 
 REVIEW_PAGE_SIZE = 20
@@ -69,8 +74,7 @@ SELECT_SUMMARY = SessionQuery(
 def select_review_sort_keys(
     log: type[Log], is_followed: ColumnElement[bool], max_reviewed_at: ColumnElement[datetime]
 ) -> Select[bool, datetime | None, UUID]:
-    # An imported review has no posted_at.
-    reviewed_at = func.coalesce(log.posted_at, log.created_at)
+    reviewed_at = build_reviewed_at(log)
     return (
         select(is_followed.label("is_followed"), reviewed_at.label("reviewed_at"), log.id)
         .where(

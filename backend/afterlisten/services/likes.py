@@ -7,7 +7,7 @@ from afterlisten.db.database import UserTransaction
 from afterlisten.db.functions import VIEWER_ID, is_visible_to_viewer
 from afterlisten.db.models.logs import Log
 from afterlisten.db.models.social import Like
-from afterlisten.errors import InvalidInputError, NotFoundError, UnknownIdError
+from afterlisten.errors import InvalidInputError, UnknownIdError
 from afterlisten.services.activity import publish_activity_change
 from afterlisten.services.interactions import convert_integrity_error, lock_user_pair
 
@@ -31,16 +31,12 @@ DELETE_LIKE = (
 )
 
 
-def build_unknown_log_error(log_id: UUID) -> NotFoundError:
-    return UnknownIdError("log", log_id)
-
-
 async def require_likeable_log(transaction: UserTransaction, log_id: UUID) -> UUID:
     """Return the id of the log's author, or raise if the viewer cannot like the log."""
     result = await transaction.execute(SELECT_VISIBLE_LOG, log_id=log_id)
     log = result.first()
     if log is None:
-        raise build_unknown_log_error(log_id)
+        raise UnknownIdError("log", log_id)
     author_id: UUID = log.user_id
     if author_id == transaction.user_id or log.review is None:
         raise InvalidInputError("log_id: must be another user's log with a review", field="log_id")
@@ -53,7 +49,7 @@ async def like_review(transaction: UserTransaction, log_id: UUID) -> None:
     await transaction.execute(LOCK_LOG, log_id=log_id)
     # A block or the removal of the review may have committed before the locks were acquired.
     await require_likeable_log(transaction, log_id)
-    with convert_integrity_error(build_unknown_log_error(log_id)):
+    with convert_integrity_error(UnknownIdError("log", log_id)):
         result = await transaction.execute(INSERT_LIKE, log_id=log_id)
     if result.first() is not None:
         await publish_activity_change(transaction, author_id)

@@ -4,6 +4,8 @@ Each one is a scalar subquery on a primary key. A list query therefore only sele
 limits ids, and PostgreSQL builds objects for the returned rows alone.
 """
 
+from datetime import datetime
+
 from pydantic import JsonValue
 from sqlalchemy import (
     JSON,
@@ -55,6 +57,11 @@ def is_following(follower_id: Expression, followee_id: Expression) -> ColumnElem
         .where(follow.follower_id == follower_id, follow.followee_id == followee_id)
         .correlate_except(follow)
     )
+
+
+def build_reviewed_at(log: type[Log]) -> ColumnElement[datetime | None]:
+    """An imported review has no posted_at. The expression must equal the one in ix_logs_reviews."""
+    return func.coalesce(log.posted_at, log.created_at)
 
 
 def get_user_summary_fields(profile: type[Profile]) -> dict[str, Expression]:

@@ -22,7 +22,7 @@ class CloseCode(IntEnum):
 
 
 class Subscription:
-    """The outgoing queue of one socket. Enqueueing never waits, so a slow client delays nobody."""
+    """The outgoing queue of one socket. Enqueueing never blocks, even for a slow client."""
 
     def __init__(self, session_id: UUID) -> None:
         self.session_id = session_id

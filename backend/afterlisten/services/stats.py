@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Integer, bindparam, cast, func, literal_column, select, true
+from sqlalchemy import Integer, bindparam, cast, func, select, true
 
 from afterlisten.db.database import UserTransaction
 from afterlisten.db.models.catalog import Episode, Podcast
@@ -11,7 +11,7 @@ from afterlisten.db.models.logs import Log
 from afterlisten.schemas.fields import round_half_up
 from afterlisten.schemas.ratings import BUCKET_COUNT
 from afterlisten.schemas.stats import MonthStats, UserStats
-from afterlisten.services.projections import build_json_object
+from afterlisten.services.projections import build_json_object, inline_text
 from afterlisten.services.visibility import require_visible_user
 
 MONTH_COUNT = 12
@@ -75,7 +75,7 @@ SELECT_BUCKETS = (
     .group_by(Log.rating)
 )
 
-LISTENED_MONTH = func.to_char(Log.listened_on, literal_column("'YYYY-MM'"))
+LISTENED_MONTH = func.to_char(Log.listened_on, inline_text("YYYY-MM"))
 SELECT_MONTHS = (
     select(
         LISTENED_MONTH.label("month"),

@@ -16,7 +16,12 @@ from afterlisten.db.models.social import Follow
 from afterlisten.schemas.common import Page
 from afterlisten.schemas.people import SuggestedUser, SuggestionReason
 from afterlisten.services.pagination import build_page
-from afterlisten.services.projections import Expression, is_following, select_user_list_item
+from afterlisten.services.projections import (
+    Expression,
+    build_reviewed_at,
+    is_following,
+    select_user_list_item,
+)
 
 MAX_SUGGESTIONS = 20
 # The number of newest rows read from each list of follows, logs or reviews.
@@ -100,7 +105,7 @@ VIEWER_EPISODES = (
     .limit(RECENT_ROW_LIMIT)
     .cte("viewer_episodes")
 )
-REVIEWED_AT = func.coalesce(Log.posted_at, Log.created_at)
+REVIEWED_AT = build_reviewed_at(Log)
 REVIEWS = (
     select(Log.user_id, REVIEWED_AT.label("reviewed_at"))
     .where(Log.episode_id == VIEWER_EPISODES.c.id, Log.review.is_not(None))

@@ -29,7 +29,7 @@ async def test_body_over_the_limit_is_refused(update_profile, settings):
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
 
 
-async def test_endless_chunked_body_is_refused(update_profile):
+async def test_unbounded_chunked_body_is_refused(update_profile):
     async def stream_chunks():
         while True:
             yield b" " * 4096

@@ -30,7 +30,7 @@ async def refuse_connections(database_url):
 
 
 @pytest.mark.parametrize("path", PATH_PER_POOL)
-async def test_request_during_an_outage_is_told_when_to_retry(
+async def test_request_during_an_outage_gets_a_retry_after_header(
     client, path, viewer, refuse_connections
 ):
     response = await client.get(path, headers=viewer.headers)

@@ -71,7 +71,7 @@ async def test_missing_file_is_refused(importer):
     assert (response.status_code, response.json()["field"]) == (422, "file")
 
 
-async def test_file_with_one_bad_row_stores_nothing(importer):
+async def test_file_with_one_invalid_row_stores_nothing(importer):
     response = await importer.upload_file(build_csv(VALID_ROW, f"{VALID_ROW},11"))
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_file")

@@ -21,7 +21,7 @@ async def fetch_terms(app, address):
         return await client.get("http://test/terms")
 
 
-async def test_request_over_the_limit_is_told_when_to_retry(client, viewer, set_limits):
+async def test_request_over_the_limit_gets_a_retry_after_header(client, viewer, set_limits):
     set_limits(user_requests_per_minute=1)
     await client.get("/me", headers=viewer.headers)
 

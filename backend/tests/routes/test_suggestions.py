@@ -10,7 +10,7 @@ async def fetch_suggestions(client, viewer):
     return [(item["handle"], item["reason"], item["reason_subject"]) for item in items]
 
 
-async def test_newcomer_gets_the_most_recently_active_users_first(client, factory, viewer):
+async def test_new_user_gets_the_most_recently_active_users_first(client, factory, viewer):
     await factory.create_log(await factory.create_user(handle="earlier"))
     await factory.create_log(await factory.create_user(handle="later"))
 

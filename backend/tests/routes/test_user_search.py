@@ -62,7 +62,7 @@ async def test_exact_match_is_found_among_more_matches_than_the_limit(client, fa
     assert (handles[0], len(handles)) == ("sam", MAX_RESULTS)
 
 
-async def test_at_sign_alone_matches_nobody(client, viewer):
+async def test_at_sign_alone_matches_no_user(client, viewer):
     assert await search_handles(client, viewer, "@") == []
 
 

@@ -1,8 +1,7 @@
-"""Coalescing, background execution and pacing of catalog requests within one worker."""
+"""Coalescing and background execution of catalog requests within one worker."""
 
 import asyncio
 import logging
-import time
 import typing
 from collections.abc import AsyncIterator, Callable, Coroutine, Hashable
 from contextlib import asynccontextmanager
@@ -110,17 +109,3 @@ class TaskCoalescer:
         error = None if task.cancelled() else task.exception()
         if error is not None and not isinstance(error, ApiError):
             logger.error("Catalog task %s failed.", task.get_name(), exc_info=error)
-
-
-class RequestPacer:
-    """Releases callers in order, at least `interval_seconds` apart."""
-
-    def __init__(self, interval_seconds: float) -> None:
-        self._interval_seconds = interval_seconds
-        self._next_slot_time = 0.0
-
-    async def wait_for_slot(self) -> None:
-        now = time.monotonic()
-        slot_time = max(now, self._next_slot_time)
-        self._next_slot_time = slot_time + self._interval_seconds
-        await asyncio.sleep(slot_time - now)

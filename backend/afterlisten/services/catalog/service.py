@@ -12,10 +12,10 @@ from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.errors import UnknownIdError
 from afterlisten.services.catalog import freshness, store
 from afterlisten.services.catalog.freshness import CacheState
+from afterlisten.services.catalog.pacing import RequestPacer
 from afterlisten.services.catalog.scheduling import (
     FRESH,
     RefreshStatus,
-    RequestPacer,
     TaskCoalescer,
     enforce_deadline,
 )
@@ -163,7 +163,7 @@ class Catalog:
     async def _load_podcast(self, podcast_id: int) -> PodcastRecord | None:
         record = await self._client.fetch_podcast(podcast_id)
         if record is None:
-            await store.mark_as_fresh(self._database, Podcast, podcast_id)
+            await store.renew_cached_at(self._database, Podcast, podcast_id)
         else:
             await store.save_podcasts(self._database, [record])
         return record
@@ -171,7 +171,7 @@ class Catalog:
     async def _load_episode(self, episode_id: int) -> int | None:
         record = await self._client.fetch_episode(episode_id)
         if record is None:
-            await store.mark_as_fresh(self._database, Episode, episode_id)
+            await store.renew_cached_at(self._database, Episode, episode_id)
             return None
         await self.ensure_podcast(record.podcast_id)
         [canonical_id] = await store.save_episodes(self._database, [record])

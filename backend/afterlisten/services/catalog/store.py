@@ -111,7 +111,7 @@ async def save_recent_episodes(
         )
 
 
-async def mark_as_fresh(database: Database, model: type[Podcast | Episode], row_id: int) -> None:
+async def renew_cached_at(database: Database, model: type[Podcast | Episode], row_id: int) -> None:
     """Keep a row that left the catalog, and postpone its next refresh."""
     async with database.begin_anonymous_transaction() as connection:
         await connection.execute(

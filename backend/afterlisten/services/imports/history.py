@@ -1,14 +1,12 @@
 """A listening history in the form that every parser produces."""
 
 from dataclasses import dataclass, field
-from datetime import UTC, date, datetime
-from zoneinfo import ZoneInfo
+from datetime import date, datetime
 
 from pydantic import TypeAdapter
 
 from afterlisten.errors import PayloadTooLargeError
 from afterlisten.schemas.imports import MAX_LISTEN_COUNT, MAX_PODCAST_COUNT, ImportSource
-from afterlisten.schemas.logs import validate_listened_on
 
 
 @dataclass(frozen=True, slots=True)
@@ -66,22 +64,3 @@ def check_listen_count(listen_count: int) -> None:
             f"This file has more than {MAX_LISTEN_COUNT:,} played episodes, "
             "which is the most that one import can hold."
         )
-
-
-def parse_timestamp(text: str | None) -> datetime | None:
-    """Parse an ISO 8601 timestamp to UTC. One without an offset is read as UTC."""
-    try:
-        timestamp = datetime.fromisoformat((text or "").strip())
-        return timestamp.replace(tzinfo=timestamp.tzinfo or UTC).astimezone(UTC)
-    except (ValueError, OverflowError):
-        return None
-
-
-def get_listened_on(timestamp: datetime | None, time_zone: ZoneInfo) -> date | None:
-    """Return the date of `timestamp` in `time_zone`, or None if a log cannot have that date."""
-    if timestamp is None:
-        return None
-    try:
-        return validate_listened_on(timestamp.astimezone(time_zone).date())
-    except (ValueError, OverflowError):
-        return None

@@ -1,4 +1,4 @@
-"""Decides which catalog podcast and episode a row of a file means. It never guesses."""
+"""Matches the rows of a file to catalog podcasts and episodes. An ambiguous row has no match."""
 
 from collections import defaultdict
 from collections.abc import Hashable, Iterable, Sequence

@@ -37,7 +37,7 @@ async def test_user_event_reaches_only_that_user(open_socket, owner_connection, 
     assert await receive_pending_events(owner_connection, viewer_socket, viewer) == []
 
 
-async def test_followers_of_a_deleted_account_are_told_to_resync(
+async def test_followers_of_a_deleted_account_receive_a_resync_event(
     open_socket, client, viewer, followee
 ):
     socket = await open_socket(viewer.headers)
@@ -102,7 +102,7 @@ async def test_unknown_notification_is_skipped(open_socket, owner_connection, vi
     assert await receive_event(socket) == event
 
 
-async def test_client_that_stops_reading_gets_a_resync_and_delays_nobody(
+async def test_client_that_stops_reading_gets_a_resync_and_delays_no_other_socket(
     open_socket, database, viewer, followee
 ):
     slow_socket, socket = await open_socket(viewer.headers), await open_socket(viewer.headers)

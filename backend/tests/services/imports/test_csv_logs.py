@@ -70,7 +70,7 @@ def test_date_spelling_is_read(cell):
     ("later_cell", "expected_date"),
     [("25/01/2024", date(2024, 2, 1)), ("01/25/2024", date(2024, 1, 2))],
 )
-def test_later_row_settles_the_order_of_day_and_month(later_cell, expected_date):
+def test_later_row_determines_the_order_of_day_and_month(later_cell, expected_date):
     listens = parse_listens(build_date_csv("01/02/2024", later_cell))
 
     assert listens[0].listened_on == expected_date
@@ -133,7 +133,7 @@ def test_exported_review_can_contain_a_row():
 
 
 @pytest.mark.parametrize("later_cell", ["5/02/24", "13/02/2024"])
-def test_later_row_settles_the_position_of_a_two_digit_year(later_cell):
+def test_later_row_determines_the_position_of_a_two_digit_year(later_cell):
     listens = parse_listens(build_date_csv("24/01/25", later_cell))
 
     assert listens[0].listened_on == date(2025, 1, 24)

@@ -93,7 +93,7 @@ def parse_date_candidates(text: str, time_zone: ZoneInfo) -> dict[FieldOrder, da
 
 
 class DateColumn:
-    """Call add_cell for every row before get_date, because any row can settle the order."""
+    """Call add_cell for every row before get_date, because any row can determine the order."""
 
     def __init__(self, time_zone: ZoneInfo) -> None:
         self._time_zone = time_zone

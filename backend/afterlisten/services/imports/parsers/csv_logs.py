@@ -1,4 +1,4 @@
-"""Parses a CSV of logs. Its owner can edit it, so one bad cell refuses the whole file."""
+"""Parses a CSV of logs. Its owner can edit it, so one invalid cell fails the whole file."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

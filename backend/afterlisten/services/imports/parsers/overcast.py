@@ -6,15 +6,10 @@ from zoneinfo import ZoneInfo
 from defusedxml.ElementTree import ParseError, XMLParser
 
 from afterlisten.errors import InvalidFileError
-from afterlisten.services.imports.history import (
-    History,
-    Listen,
-    PodcastReference,
-    get_listened_on,
-    parse_timestamp,
-)
+from afterlisten.services.imports.history import History, Listen, PodcastReference
 from afterlisten.services.imports.limits import MEGABYTE
 from afterlisten.services.imports.normalization import hash_url, sanitize_text
+from afterlisten.services.imports.parsers.timestamps import get_listened_on, parse_timestamp
 
 MAX_DEPTH = 20
 MAX_ELEMENT_COUNT = 1_000_000
@@ -69,7 +64,7 @@ def get_title(attributes: dict[str, str], url_attribute: str) -> str:
     return "" if url and url in title else title
 
 
-def feed_parser(file: BinaryIO, collector: OutlineCollector) -> None:
+def stream_outlines(file: BinaryIO, collector: OutlineCollector) -> None:
     parser = XMLParser(target=collector, forbid_dtd=True)
     while chunk := file.read(MEGABYTE):
         previous_element_count = collector.element_count
@@ -83,7 +78,7 @@ def feed_parser(file: BinaryIO, collector: OutlineCollector) -> None:
 def parse_overcast(file: BinaryIO, time_zone: ZoneInfo) -> History:
     collector = OutlineCollector(time_zone)
     try:
-        feed_parser(file, collector)
+        stream_outlines(file, collector)
     except ParseError as error:
         line_number, _ = error.position
         raise InvalidFileError(

@@ -16,10 +16,9 @@ from afterlisten.services.imports.history import (
     Listen,
     PodcastReference,
     check_listen_count,
-    get_listened_on,
-    parse_timestamp,
 )
 from afterlisten.services.imports.normalization import sanitize_text
+from afterlisten.services.imports.parsers.timestamps import get_listened_on, parse_timestamp
 
 # A real file of 13 MB has about 400,000 values.
 MAX_JSON_VALUE_COUNT = 5_000_000
