@@ -52,6 +52,20 @@ test('the Episodes section stays usable when podcast search fails', async ({ pag
   await expect(getHeading(page, "The modem's song, with Priya Valderrama")).toBeVisible();
 });
 
+test('cached matches show until a slow catalog answers', async ({ page, user }) => {
+  const heldRoutes: Route[] = [];
+  await page.route('**/catalog/search?q=carrier', (route) => heldRoutes.push(route));
+  await launchApp(page, user, '/search');
+  const podcasts = getRegion(page, 'Podcasts');
+
+  await page.getByRole('searchbox').fill('carrier');
+
+  await expect(getRow(podcasts, 'Carrier Wave')).toBeVisible();
+  await expect(getText(podcasts, 'Searching the full catalog…')).toBeVisible();
+  for (const route of heldRoutes) await route.continue();
+  await expect(getText(podcasts, 'Searching the full catalog…')).toBeHidden();
+});
+
 test('a search shows "Nothing found" only once the catalog has answered', async ({
   page,
   user,

@@ -22,19 +22,31 @@ router = APIRouter(
     tags=["catalog"], lifespan=provide_catalog, dependencies=[Depends(get_viewer_id)]
 )
 
+CachedOnly = Annotated[
+    bool, Query(description="Answer at once with the cached matches, without asking the catalog.")
+]
+
 
 @router.get("/catalog/search", dependencies=[Depends(limit_catalog_searches)])
 async def search_podcasts(
-    database: DatabaseDep, catalog: CatalogDep, q: SearchQuery
+    database: DatabaseDep, catalog: CatalogDep, q: SearchQuery, cached_only: CachedOnly = False
 ) -> CatalogPage[PodcastListItem]:
+    if cached_only:
+        return CatalogPage(items=await search.search_cached_podcasts(database, q))
     return await search.search_podcasts(database, catalog, q)
 
 
 @router.get("/catalog/search/episodes", dependencies=[Depends(limit_catalog_searches)])
 async def search_episodes(
-    database: DatabaseDep, catalog: CatalogDep, viewer_id: ViewerIdDep, q: SearchQuery
+    database: DatabaseDep,
+    catalog: CatalogDep,
+    viewer_id: ViewerIdDep,
+    q: SearchQuery,
+    cached_only: CachedOnly = False,
 ) -> CatalogPage[EpisodeListItem]:
     """Episodes that match on a person, the title or the description."""
+    if cached_only:
+        return CatalogPage(items=await search.search_cached_episodes(database, viewer_id, q))
     return await search.search_episodes(database, catalog, viewer_id, q)
 
 

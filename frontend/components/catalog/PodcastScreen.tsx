@@ -6,14 +6,15 @@ import { Screen } from '@/components/shell/Screen';
 import { ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
+import { ScrollArea } from '@/components/ui/List';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { NothingFound } from '@/components/ui/NothingFound';
 import { PagedList } from '@/components/ui/PagedList';
 import { HeaderPlaceholder, RowsPlaceholder } from '@/components/ui/Placeholder';
+import { ProgressNote } from '@/components/ui/ProgressNote';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Choice } from '@/components/ui/SegmentedControl';
-import { Spinner } from '@/components/ui/Spinner';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { getPodcastUrl } from '@/config/links';
@@ -55,14 +56,16 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
   if (!podcast) {
     return (
       <Screen>
-        {podcastQuery.error ? (
-          <LoadFailure state={combineLoadStates(podcastQuery, episodes)} isCatalog />
-        ) : (
-          <>
-            <HeaderPlaceholder image={ARTWORK_SIZES.card} />
-            <RowsPlaceholder />
-          </>
-        )}
+        <ScrollArea>
+          {podcastQuery.error ? (
+            <LoadFailure state={combineLoadStates(podcastQuery, episodes)} isCatalog />
+          ) : (
+            <>
+              <HeaderPlaceholder image={ARTWORK_SIZES.card} />
+              <RowsPlaceholder />
+            </>
+          )}
+        </ScrollArea>
       </Screen>
     );
   }
@@ -121,12 +124,7 @@ export function PodcastScreen({ podcastId }: { podcastId: number }) {
               </>
             )}
             {firstPage?.is_refreshing && !episodes.error && (
-              <Row gap="sm" gutter>
-                <Spinner />
-                <Text variant="caption" color="textTertiary">
-                  Checking for more episodes…
-                </Text>
-              </Row>
+              <ProgressNote message="Checking for more episodes…" />
             )}
             {firstPage && (
               <CatalogNotice

@@ -26,6 +26,8 @@ export type LoadState = { error: Error | null; isFetching: boolean; refetch: () 
 export type ListResult<TItem> = LoadState & {
   items: TItem[] | undefined;
   isCatalogUnavailable?: boolean;
+  /** `items` are cached matches, and the catalog has not answered yet. */
+  isCatalogPending?: boolean;
 };
 
 export type PagedResult<TItem> = ListResult<TItem> & {

@@ -2,14 +2,15 @@
 
 import re
 from collections.abc import Iterable, Sequence
-from typing import Any
+from typing import TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     BigInteger,
     ColumnElement,
-    Executable,
+    Row,
+    Select,
     Text,
     any_,
     bindparam,
@@ -27,6 +28,8 @@ from afterlisten.schemas.episodes import EpisodeListItem
 from afterlisten.schemas.podcasts import PodcastListItem
 from afterlisten.services.catalog.service import EPISODE_SEARCH_LIMIT, PODCAST_SEARCH_LIMIT, Catalog
 from afterlisten.services.projections import Expression, select_episode_list_item
+
+ColumnTs = TypeVarTuple("ColumnTs")
 
 MAX_CANDIDATE_COUNT = 500
 TRIGRAM = re.compile(r"[^\W_]{3}")
@@ -82,7 +85,9 @@ def build_podcast_items(podcasts: Iterable[object]) -> list[PodcastListItem]:
     return [PodcastListItem.model_validate(podcast, from_attributes=True) for podcast in podcasts]
 
 
-async def search_cache(database: Database, statement: Executable, query: str) -> Sequence[Any]:
+async def search_cache(
+    database: Database, statement: Select[*ColumnTs], query: str
+) -> Sequence[Row[*ColumnTs]]:
     # A query without a trigram cannot use the index, and would scan the whole table.
     if not TRIGRAM.search(query):
         return []
@@ -90,32 +95,46 @@ async def search_cache(database: Database, statement: Executable, query: str) ->
         return (await connection.execute(statement, {"query": query})).all()
 
 
+async def load_episode_items(
+    database: Database, viewer_id: UUID, episode_ids: Sequence[int]
+) -> list[EpisodeListItem]:
+    async with database.begin_user_transaction(viewer_id) as transaction:
+        result = await transaction.execute(SELECT_EPISODES, episode_ids=episode_ids)
+    return [EpisodeListItem.model_validate(item) for item in result.scalars()]
+
+
+async def search_cached_podcasts(database: Database, query: str) -> list[PodcastListItem]:
+    return build_podcast_items(await search_cache(database, SEARCH_CACHED_PODCASTS, query))
+
+
+async def search_cached_episodes(
+    database: Database, viewer_id: UUID, query: str
+) -> list[EpisodeListItem]:
+    rows = await search_cache(database, SEARCH_CACHED_EPISODES, query)
+    return await load_episode_items(database, viewer_id, [row.id for row in rows])
+
+
 async def search_podcasts(
     database: Database, catalog: Catalog, query: str
 ) -> CatalogPage[PodcastListItem]:
     try:
-        return CatalogPage(items=build_podcast_items(await catalog.search_podcasts(query)))
+        records = await catalog.search_podcasts(query)
     except CatalogUnavailableError:
-        rows = await search_cache(database, SEARCH_CACHED_PODCASTS, query)
-        if not rows:
+        items = await search_cached_podcasts(database, query)
+        if not items:
             raise
-        return CatalogPage(items=build_podcast_items(rows), catalog_unavailable=True)
+        return CatalogPage(items=items, catalog_unavailable=True)
+    return CatalogPage(items=build_podcast_items(records))
 
 
 async def search_episodes(
     database: Database, catalog: Catalog, viewer_id: UUID, query: str
 ) -> CatalogPage[EpisodeListItem]:
-    catalog_unavailable = False
     try:
         episode_ids = await catalog.search_episodes(query)
     except CatalogUnavailableError:
-        episode_ids = [
-            row.id for row in await search_cache(database, SEARCH_CACHED_EPISODES, query)
-        ]
-        if not episode_ids:
+        items = await search_cached_episodes(database, viewer_id, query)
+        if not items:
             raise
-        catalog_unavailable = True
-    async with database.begin_user_transaction(viewer_id) as transaction:
-        result = await transaction.execute(SELECT_EPISODES, episode_ids=episode_ids)
-    items = [EpisodeListItem.model_validate(item) for item in result.scalars()]
-    return CatalogPage(items=items, catalog_unavailable=catalog_unavailable)
+        return CatalogPage(items=items, catalog_unavailable=True)
+    return CatalogPage(items=await load_episode_items(database, viewer_id, episode_ids))

@@ -44,6 +44,25 @@ async def test_failed_search_returns_cached_matches(
     assert page["catalog_unavailable"]
 
 
+@pytest.mark.parametrize("path", SEARCH_PATHS)
+async def test_cached_only_search_sends_no_provider_request(
+    fetch_catalog_json, podcast_index, factory, path
+):
+    await factory.create_episode(await factory.create_podcast(title="José"), title="José")
+
+    page = await fetch_catalog_json(path, q="jose", cached_only=True)
+
+    assert [item["title"] for item in page["items"]] == ["José"]
+    assert podcast_index.requests == []
+
+
+@pytest.mark.parametrize("path", SEARCH_PATHS)
+async def test_cached_only_search_without_matches_is_empty(fetch_catalog_json, path):
+    page = await fetch_catalog_json(path, q="history", cached_only=True)
+
+    assert page["items"] == []
+
+
 async def test_episode_search_keeps_the_order_of_the_provider(fetch_catalog_json, podcast_index):
     for episode_id in [2, 3, 1]:
         podcast_index.add_episode(id=episode_id, description="With Ada Quist")
@@ -53,7 +72,9 @@ async def test_episode_search_keeps_the_order_of_the_provider(fetch_catalog_json
     assert [item["id"] for item in page["items"]] == [2, 3, 1]
 
 
-async def test_found_episode_can_be_bookmarked(fetch_catalog_json, podcast_index, client, viewer):
+async def test_found_episode_can_be_added_to_listen_later(
+    fetch_catalog_json, podcast_index, client, viewer
+):
     episode = podcast_index.add_episode(title="Static")
     await fetch_catalog_json("/catalog/search/episodes", q="static")
 
