@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { getButton, getRegion, getText, selectTab } from './support/locators';
+import { getButton, getRegion, getText, OFF_CENTER, selectTab } from './support/locators';
 import { dragRatingTo, submitLogEditor } from './support/logEditor';
 import { getHandleField, signInWithNewAccount } from './support/onboarding';
 
@@ -10,7 +10,7 @@ test.use({ isSeeded: false });
 test('the only user of a server reaches a first log without typing a search', async ({ page }) => {
   await signInWithNewAccount(page);
   await getHandleField(page).fill('first_user');
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').click(OFF_CENTER);
 
   await selectTab(page, 'Search');
   await getRegion(page, 'Trending podcasts').getByRole('button').first().click();

@@ -19,6 +19,7 @@ import {
   getHeading,
   getRow,
   getText,
+  OFF_CENTER,
   selectTab,
 } from './support/locators';
 
@@ -53,7 +54,7 @@ async function chooseFile(page: Page, file: HistoryFile) {
 }
 
 function confirmImport(page: Page) {
-  return getButton(page, /^Import \d+ episodes?$/).click();
+  return getButton(page, /^Import \d+ episodes?$/).click(OFF_CENTER);
 }
 
 async function importFile(page: Page, file: HistoryFile) {
@@ -90,7 +91,7 @@ test('leaves an unticked podcast out', async ({ page, user }) => {
   await expect(getText(page, /^Imported logs are visible to other members/)).toBeVisible();
 
   await page.getByRole('checkbox', { name: 'Carrier Wave' }).click();
-  await getButton(page, 'Import 1 episode').click();
+  await getButton(page, 'Import 1 episode').click(OFF_CENTER);
 
   await getButton(page, 'See History').click();
   await expect(getText(page, 'Rogue waves')).toBeVisible();

@@ -15,6 +15,31 @@ function pollStoredLog({ client }: TestUser, episode: EpisodeListItem) {
   );
 }
 
+test('a double tap on Save does not reach the Search tab under it', async ({ page, user }) => {
+  const episode = await takeUnratedEpisode(user);
+  await launchApp(page, user, `/episode/${episode.id}`);
+  await getButton(page, 'Log').click();
+  const box = await getButton(page, 'Save').evaluate((element) => element.getBoundingClientRect());
+  const devTools = await page.context().newCDPSession(page);
+  // Both taps carry one timestamp, so their interval does not depend on the machine's speed.
+  const tap = { x: box.x + box.width / 2, y: box.y + box.height / 2, timestamp: Date.now() / 1000 };
+  async function sendTap() {
+    for (const type of ['mousePressed', 'mouseReleased'] as const)
+      await devTools.send('Input.dispatchMouseEvent', {
+        ...tap,
+        type,
+        button: 'left',
+        clickCount: 1,
+      });
+  }
+
+  await sendTap();
+  await expect(getRegion(page, 'Your log')).toBeVisible();
+  await sendTap();
+
+  await expect(page.getByRole('tab', { name: 'Feed', selected: true })).toBeVisible();
+});
+
 test.describe('in Auckland', () => {
   test.use({ timezoneId: 'Pacific/Auckland' });
 

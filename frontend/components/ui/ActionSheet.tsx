@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { GUTTER, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
 
@@ -15,6 +16,7 @@ export function ActionSheet({ visible, title, actions, onClose }: Props) {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const selectedAction = useRef<MenuItem>(null);
+  const dismissHandlers = useDoubleTapGuard('Dismiss', onClose);
 
   function selectAction(action: MenuItem) {
     onClose();
@@ -40,7 +42,12 @@ export function ActionSheet({ visible, title, actions, onClose }: Props) {
       onDismiss={runSelectedAction}
     >
       <View onAccessibilityEscape={onClose} style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.dismissArea}
+          {...dismissHandlers}
+        />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}

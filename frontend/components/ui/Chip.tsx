@@ -8,9 +8,9 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import type { ChoiceProps } from './SegmentedControl';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable, type TitledControlProps } from './Touchable';
 
-type Props = Partial<TouchableProps> & { title: string; icon?: IconComponent; selected?: boolean };
+type Props = TitledControlProps & { icon?: IconComponent; selected?: boolean };
 
 export function Chip({ title, label = title, icon, selected, ...props }: Props) {
   const styles = useStyles(themedStyles);

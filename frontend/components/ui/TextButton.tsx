@@ -2,9 +2,9 @@ import type { ColorName } from '@/theme/colors';
 import type { TextVariant } from '@/theme/typography';
 
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable, type TitledControlProps } from './Touchable';
 
-type Props = Partial<TouchableProps> & { title: string; variant?: TextVariant; color?: ColorName };
+type Props = TitledControlProps & { variant?: TextVariant; color?: ColorName };
 
 export function TextButton({
   title,

@@ -7,6 +7,9 @@ type Scope = Page | Locator;
 const OUTSIDE_UNSELECTED_TABS =
   'xpath=self::*[not(ancestor::*[@aria-hidden="true"][.//*[@role="heading" or @role="button"]])]';
 
+/** The app takes two quick clicks at one position for a double tap, and ignores the second. */
+export const OFF_CENTER = { position: { x: 30, y: 20 } };
+
 export function getButton(scope: Scope, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }

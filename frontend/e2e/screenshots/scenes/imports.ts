@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getPastDate } from '../../support/historyFiles';
-import { getButton, getHeading } from '../../support/locators';
+import { getButton, getHeading, OFF_CENTER } from '../../support/locators';
 import { waitUntilLoaded } from '../rendering';
 import { failRequests, stallRequests } from '../responses';
 import { openScreen, replaceUsers, type SceneContext, type Scenes } from '../sceneContext';
@@ -28,7 +28,7 @@ async function uploadFile(context: SceneContext, content: string): Promise<void>
 
 async function startImport(context: SceneContext): Promise<void> {
   await uploadFile(context, HISTORY_CSV);
-  await getButton(context.page, /^Import \d+ episodes/).click();
+  await getButton(context.page, /^Import \d+ episodes/).click(OFF_CENTER);
 }
 
 async function completeImport(context: SceneContext): Promise<void> {
