@@ -1,8 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { hideAsync } from 'expo-splash-screen';
-import { AppState, type AppStateStatus, DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-import { advanceTime, getStoredSession, launchApp, storeSession } from '../support/app';
+import {
+  advanceTime,
+  changeAppState,
+  emitNetworkState,
+  getStoredSession,
+  launchApp,
+  storeSession,
+} from '../support/app';
 import { getRequests, setResponse } from '../support/network';
 import { getItemAsync } from '../support/secureStore';
 
@@ -27,13 +34,6 @@ async function launchSignedInApp() {
 function emitSocketEvent(name: string, event: object) {
   const id = WebSocketModule.connect.mock.lastCall[3];
   return act(async () => DeviceEventEmitter.emit(name, { id, ...event }));
-}
-
-function changeAppState(state: AppStateStatus) {
-  return act(async () => {
-    for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      if (type === 'change') listener(state);
-  });
 }
 
 beforeEach(() => setResponse('GET /feed', { body: { items: [], next_cursor: null } }));
@@ -131,5 +131,18 @@ describe('live connection', () => {
 
     expect(WebSocketModule.connect).toHaveBeenCalledTimes(2);
     await waitFor(() => expect(getRequests('GET /feed').length).toBeGreaterThan(requestCount));
+  });
+});
+
+describe('connectivity', () => {
+  beforeEach(launchSignedInApp);
+
+  it('reads the network state again in the foreground, where Android sends no event', async () => {
+    await changeAppState('background');
+    emitNetworkState({ isConnected: false });
+
+    await changeAppState('active');
+
+    expect(WebSocketModule.connect).toHaveBeenCalledTimes(2);
   });
 });

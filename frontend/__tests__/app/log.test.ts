@@ -6,7 +6,7 @@ import type { EpisodeDetail } from '@/services/api/generated';
 import { showToast } from '@/services/platform/toasts';
 
 import { pressAlertButton, showAlert } from '../support/alerts';
-import { launchApp, storeSession } from '../support/app';
+import { advanceTime, changeAppState, launchApp, storeSession } from '../support/app';
 import { getRequests, setResponse } from '../support/network';
 
 jest.mock('expo-haptics');
@@ -132,4 +132,15 @@ it('gives a success haptic on Save', async () => {
   await saveLog();
 
   expect(notificationAsync).toHaveBeenCalledWith('success');
+});
+
+it('sends a pending log as soon as the app returns to the foreground', async () => {
+  await saveLog();
+  await changeAppState('background');
+  await advanceTime(100);
+
+  await changeAppState('active');
+  await advanceTime(100);
+
+  expect(getRequests('PUT /logs/1')).toHaveLength(2);
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { UserProfile } from '@/services/api/generated';
 
 import { pressAlertButton } from '../support/alerts';
-import { advanceTime, launchApp, storeSession } from '../support/app';
+import { advanceTime, launchApp, selectTab, storeSession } from '../support/app';
 import { getRequests, setResponse } from '../support/network';
 
 jest.mock('expo-haptics');
@@ -35,11 +35,6 @@ async function openProfile() {
   await screen.findByText('Follow people to see their logs');
   act(() => router.push('/user/user-2'));
   await screen.findByRole('button', { name: '0 followers' });
-}
-
-async function selectTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime(100);
 }
 
 beforeEach(() => {

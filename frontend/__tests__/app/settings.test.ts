@@ -4,33 +4,14 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Appearance, Linking } from 'react-native';
 
-import type { ImportDetail } from '@/services/api/generated';
 import { setSession } from '@/stores/sessionStore';
 
-import { advanceTime, launchApp, storeSession } from '../support/app';
+import { advanceTime, launchApp, pressButton, selectTab, storeSession } from '../support/app';
+import { buildImport } from '../support/builders';
 import { getRequests, setResponse } from '../support/network';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const IMPORT_PREVIEW: ImportDetail = {
-  id: 'import-1',
-  source: 'overcast',
-  status: 'preview',
-  created_at: '2024-01-05T05:00:00Z',
-  podcasts: [],
-  row_count: 0,
-  skipped_count: 0,
-  ignored_columns: [],
-  imported_count: 0,
-  already_logged_count: 0,
-  unmatched_count: 0,
-};
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function chooseFile() {
   await pressButton(/^Import history/);
@@ -50,7 +31,7 @@ function setPickedFile(size = 1000) {
 
 beforeEach(async () => {
   storeSession();
-  setResponse('POST /imports', { status: 201, body: IMPORT_PREVIEW });
+  setResponse('POST /imports', { status: 201, body: buildImport() });
   launchApp('/settings');
   await screen.findByRole('heading', { name: 'Settings' });
 });
@@ -76,6 +57,17 @@ describe('import', () => {
     await screen.findByRole('heading', { name: 'Overcast import' });
 
     expect(copy.exists).toBe(false);
+  });
+
+  it('does not open the preview over another tab', async () => {
+    setResponse('POST /imports', { status: 201, body: buildImport(), delayMs: 5000 });
+    setPickedFile();
+    await chooseFile();
+
+    await selectTab('Feed');
+    await advanceTime(5000);
+
+    expect(screen.getByRole('heading', { name: 'Feed' })).toBeOnTheScreen();
   });
 
   it('refuses a file past 100 MB without sending it', async () => {

@@ -2,11 +2,14 @@
 import './nativeDateDialog';
 import './network';
 
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { NetworkState } from 'expo-network';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 
 import { type Session, SESSION_KEY } from '@/services/auth/sessionStorage';
+import { useConnectivityStore } from '@/stores/connectivityStore';
 import { setSession } from '@/stores/sessionStore';
 
 import { secureItems } from './secureStore';
@@ -17,7 +20,10 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('expo-secure-store', () => jest.requireActual('./secureStore'));
 jest.mock('expo-sqlite/kv-store', () => ({ getItem: async () => null, setItem: async () => {} }));
-jest.mock('expo-network', () => ({ useNetworkState: () => ({}) }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
   const expoConfig = jest.requireActual('../../app.json').expo;
@@ -53,6 +59,29 @@ export function advanceTime(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+export function changeAppState(state: AppStateStatus): Promise<void> {
+  return act(async () => {
+    for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      if (type === 'change') listener(state);
+  });
+}
+
+export function emitNetworkState(state: NetworkState): void {
+  const [listener] = jest.requireMock('expo-network').addNetworkStateListener.mock.lastCall;
+  act(() => listener(state));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+/** Selects a tab of the tab bar or a segment, then lets its screen load. */
+export async function selectTab(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
+  await advanceTime(100);
+}
+
 export function launchApp(initialUrl = '/'): void {
   renderRouter('./app', { initialUrl });
 }
@@ -62,5 +91,6 @@ beforeAll(() => initSqlJs());
 beforeEach(() => {
   secureItems.clear();
   setSession(null);
+  useConnectivityStore.setState({ isServerReachable: true });
 });
 afterEach(() => jest.clearAllTimers());

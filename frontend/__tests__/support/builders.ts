@@ -1,6 +1,12 @@
 import { AxiosError, AxiosHeaders } from 'axios';
 
-import type { EpisodeListItem, LogRecord, LogWrite } from '@/services/api/generated';
+import type {
+  EpisodeListItem,
+  ImportDetail,
+  LogEntry,
+  LogRecord,
+  LogWrite,
+} from '@/services/api/generated';
 
 export const LISTENED_ON = '2027-01-05';
 
@@ -34,6 +40,34 @@ export function buildLog(values: Partial<LogRecord> = {}): LogRecord {
     created_at: timestamp,
     updated_at: timestamp,
     posted_at: timestamp,
+    ...values,
+  };
+}
+
+/** Another user's log of the episode `episodeId`. */
+export function buildLogEntry(episodeId: number): LogEntry {
+  return {
+    ...buildLog({ id: `log-${episodeId}`, user_id: 'user-2', episode_id: episodeId }),
+    episode: buildEpisode(episodeId),
+    user: { id: 'user-2', handle: 'maya', display_name: 'Maya' },
+    is_liked: false,
+    like_count: 0,
+  };
+}
+
+export function buildImport(values: Partial<ImportDetail> = {}): ImportDetail {
+  return {
+    id: 'import-1',
+    source: 'overcast',
+    status: 'preview',
+    created_at: '2024-01-05T05:00:00Z',
+    podcasts: [],
+    row_count: 0,
+    skipped_count: 0,
+    ignored_columns: [],
+    imported_count: 0,
+    already_logged_count: 0,
+    unmatched_count: 0,
     ...values,
   };
 }

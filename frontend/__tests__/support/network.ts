@@ -3,7 +3,7 @@
 import { DeviceEventEmitter } from 'react-native';
 
 type Request = { route: string; headers: Record<string, string>; body: unknown };
-type Response = { status?: number; body: object } | 'never';
+type Response = { status?: number; headers?: object; body: object; delayMs?: number } | 'never';
 
 const { Networking } = jest.requireActual('react-native');
 
@@ -29,9 +29,9 @@ export function getRequests(route: string): Request[] {
 function emitResponse(requestId: number, response: Response | undefined): void {
   if (response === 'never') return;
   if (response) {
-    const { status = 200, body } = response;
+    const { status = 200, headers = {}, body } = response;
     const data = Buffer.isBuffer(body) ? body.toString('base64') : JSON.stringify(body);
-    DeviceEventEmitter.emit('didReceiveNetworkResponse', [requestId, status, {}]);
+    DeviceEventEmitter.emit('didReceiveNetworkResponse', [requestId, status, headers]);
     DeviceEventEmitter.emit('didReceiveNetworkData', [requestId, data]);
   }
   DeviceEventEmitter.emit('didCompleteNetworkResponse', [requestId, response ? '' : 'No route']);
@@ -52,7 +52,8 @@ Networking.sendRequest = (
   const requestId = ++lastRequestId;
   requests.push({ route, headers, body: typeof body === 'string' ? JSON.parse(body) : body });
   onCreated(requestId);
-  setTimeout(() => emitResponse(requestId, responsesByRoute.get(route)));
+  const response = responsesByRoute.get(route);
+  setTimeout(() => emitResponse(requestId, response), response === 'never' ? 0 : response?.delayMs);
 };
 
 beforeEach(() => {

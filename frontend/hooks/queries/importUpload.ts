@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { getErrorBody, getErrorMessage } from '@/services/api/errors';
@@ -48,6 +48,7 @@ function getUploadErrorMessage(error: Error): string {
 /** Lets the user pick a file, uploads it and opens its preview. */
 export function useImportUpload() {
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const { pickFile } = useDependencies();
   const [sentPercent, setSentPercent] = useState<number | null>(null);
   const { mutate, isPending, error } = useMutation({
@@ -60,9 +61,11 @@ export function useImportUpload() {
 
   function uploadFile() {
     setSentPercent(null);
-    // This callback does not run if the user has left the screen.
     mutate(undefined, {
-      onSuccess: (detail) => detail && router.navigate(`/imports/${detail.id}`),
+      // The upload can end after the user has left. The list of imports then has the preview.
+      onSuccess(detail) {
+        if (detail && navigation.isFocused()) router.navigate(`/imports/${detail.id}`);
+      },
     });
   }
 

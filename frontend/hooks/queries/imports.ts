@@ -1,4 +1,5 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/hooks/account/useAccount';
@@ -144,11 +145,11 @@ export function usePodcastSkipping({ id, podcasts }: ImportDetail) {
 /** Discards a preview, or undoes an import that has started. */
 export function useImportRemoval({ id, status }: ImportDetail) {
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const { confirmAction } = useDependencies();
   const { mutate, isPending } = useMutation({
     mutationFn: () => undoImport({ path: { import_id: id }, timeout: STEP_TIMEOUT_MS }),
     onSuccess({ data: { removed_count, kept_count } }) {
-      goBack();
       invalidateOtherQueries(queryClient, id);
       if (status === 'preview') return;
       showToast(
@@ -163,6 +164,12 @@ export function useImportRemoval({ id, status }: ImportDetail) {
     onError: (error) => showToast('error', getErrorMessage('Couldn’t remove the import', error)),
   });
 
+  // The request can end after the user has left, and must not close the screen that is open then.
+  function closeImport() {
+    if (navigation.isFocused()) goBack();
+    else void queryClient.resetQueries({ queryKey: createImportQuery(id).queryKey });
+  }
+
   async function removeImport() {
     const isConfirmed =
       status === 'preview' ||
@@ -171,7 +178,7 @@ export function useImportRemoval({ id, status }: ImportDetail) {
         message: 'The logs it added are removed, except those you’ve edited since.',
         confirmTitle: 'Undo',
       }));
-    if (isConfirmed) mutate();
+    if (isConfirmed) mutate(undefined, { onSuccess: closeImport });
   }
 
   return { removeImport, isRemoving: isPending };

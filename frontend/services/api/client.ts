@@ -1,4 +1,4 @@
-import { AxiosError, isAxiosError } from 'axios';
+import { AxiosError, type InternalAxiosRequestConfig, isAxiosError } from 'axios';
 
 import { getHealth } from './generated';
 import { client } from './generated/client.gen';
@@ -7,6 +7,20 @@ import { client } from './generated/client.gen';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const HEALTH_TIMEOUT_MS = 4000;
+
+const requestDeadlines = new WeakMap<InternalAxiosRequestConfig, number>();
+
+function recordDeadline(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+  if (config.timeout) requestDeadlines.set(config, Date.now() + config.timeout);
+  return config;
+}
+
+/** React Native on Android reports an expired timeout as a network error. */
+function correctTimeoutCode(error: AxiosError): void {
+  const deadline = error.config && requestDeadlines.get(error.config);
+  if (error.code === AxiosError.ERR_NETWORK && deadline !== undefined && Date.now() >= deadline)
+    error.code = AxiosError.ECONNABORTED;
+}
 
 export async function isServerHealthy(): Promise<boolean> {
   const { data } = await getHealth({ timeout: HEALTH_TIMEOUT_MS, throwOnError: false });
@@ -36,15 +50,20 @@ export function configureApiClient(options: ApiClientOptions): void {
     if (error.response?.status === 401 && usedCurrentToken) onUnauthorized();
   }
 
-  const interceptors = client.instance.interceptors.response;
-  interceptors.clear();
-  interceptors.use(
+  const { interceptors } = client.instance;
+  interceptors.request.clear();
+  interceptors.request.use(recordDeadline);
+  interceptors.response.clear();
+  interceptors.response.use(
     (response) => {
       onReachabilityChange(true);
       return response;
     },
     (error: unknown) => {
-      if (isAxiosError(error)) reportFailure(error);
+      if (isAxiosError(error)) {
+        correctTimeoutCode(error);
+        reportFailure(error);
+      }
       throw error;
     },
   );

@@ -1,6 +1,7 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
 
-import { configureApiClient } from '@/services/api/client';
+import { configureApiClient, REQUEST_TIMEOUT_MS } from '@/services/api/client';
+import { getErrorKind } from '@/services/api/errors';
 import { listFeed } from '@/services/api/generated';
 import { client } from '@/services/api/generated/client.gen';
 
@@ -48,6 +49,16 @@ it('ignores a late 401 for an earlier token', async () => {
 it('reports the server as unreachable after a network failure', async () => {
   await sendFailingRequest(NETWORK_ERROR);
   expect(onReachabilityChange).toHaveBeenLastCalledWith(false);
+});
+
+it('treats a network error at the deadline as a timeout, as Android reports it', async () => {
+  client.setConfig({ adapter: jest.fn().mockResolvedValue({ status: 200, data: {} }) });
+  const adapter: AxiosAdapter = (config) => {
+    jest.spyOn(Date, 'now').mockReturnValueOnce(Date.now() + REQUEST_TIMEOUT_MS);
+    return createFailingAdapter(NETWORK_ERROR)(config);
+  };
+
+  expect(await listFeed({ adapter }).catch(getErrorKind)).toBe('timeout');
 });
 
 it('reports the server as reachable after an error response', async () => {
