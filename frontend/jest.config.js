@@ -1,8 +1,7 @@
 // A zone west of UTC with daylight saving time exposes calendar dates that pass through UTC.
 process.env.TZ = 'America/New_York';
 
-const PLATFORM_INDEPENDENT_TESTS =
-  '/__tests__/(utils|theme|stores|services/(api|catalog|live|logs|offline))/';
+const PLATFORM_INDEPENDENT_TESTS = '/__tests__/(utils|theme|services/(api|live|logs|offline))/';
 
 // Name prefixes of the packages that publish ES modules, Flow or JSX.
 const UNTRANSPILED_PACKAGES = [

@@ -1,5 +1,5 @@
 import { Text } from '@/components/ui/Text';
-import { useHasDraft } from '@/hooks/account/useOutbox';
+import { useHasDraft } from '@/hooks/account/useHasDraft';
 
 export function DraftNote({ episodeId }: { episodeId: number }) {
   if (!useHasDraft(episodeId)) return null;

@@ -64,7 +64,3 @@ export function useNewlyLoggedEpisodeIds(): Set<number> {
       .map((entry) => entry.episode.id),
   );
 }
-
-export function useHasDraft(episodeId: number): boolean {
-  return useStore(useAccount().drafts.store, (drafts) => drafts[episodeId] !== undefined);
-}

@@ -12,11 +12,11 @@ export const LOG_FIELDS: LogField[] = ['listened_on', 'rating', 'review', 'favor
 export const EMPTY_FIELDS = { rating: null, review: null, favorite: false, spoiler: false };
 
 /** The values that `write` sets on an existing log. The server uses the others only for a new one. */
-function getChangedValues(write: LogWrite): Partial<LogValues> {
-  const changedFields = LOG_FIELDS.filter(
+function getWrittenValues(write: LogWrite): Partial<LogValues> {
+  const writtenFields = LOG_FIELDS.filter(
     (field) => field in write && !write.unchanged_fields?.includes(field),
   );
-  return Object.fromEntries(changedFields.map((field) => [field, write[field]]));
+  return Object.fromEntries(writtenFields.map((field) => [field, write[field]]));
 }
 
 /** Returns one write with the effect of `earlier` followed by `later`. Null is a delete. */
@@ -27,11 +27,11 @@ export function mergeLogWrites(earlier: LogWrite | null, later: LogWrite | null)
   if (earlier === null) return { ...EMPTY_FIELDS, ...laterValues };
 
   const { unchanged_fields: earlierUnchanged = [], ...earlierValues } = earlier;
-  const changedValues = { ...getChangedValues(earlier), ...getChangedValues(later) };
+  const writtenValues = { ...getWrittenValues(earlier), ...getWrittenValues(later) };
   const unchangedFields = [...new Set([...earlierUnchanged, ...laterUnchanged])].filter(
-    (field) => !(field in changedValues),
+    (field) => !(field in writtenValues),
   );
-  const values = { ...earlierValues, ...laterValues, ...changedValues };
+  const values = { ...earlierValues, ...laterValues, ...writtenValues };
   return unchangedFields.length > 0 ? { ...values, unchanged_fields: unchangedFields } : values;
 }
 
@@ -41,8 +41,8 @@ export function applyLogWrite(
   { id, write, queuedAt }: { id: number; write: LogWrite | null; queuedAt: string },
 ): LogValues | null {
   if (write === null) return null;
-  if (storedLog) return { ...storedLog, ...getChangedValues(write) };
-  const allValues = getChangedValues({ ...write, unchanged_fields: [] });
+  if (storedLog) return { ...storedLog, ...getWrittenValues(write) };
+  const allValues = getWrittenValues({ ...write, unchanged_fields: [] });
   return {
     ...EMPTY_FIELDS,
     id: `unsent-${id}`,

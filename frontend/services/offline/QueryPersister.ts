@@ -3,7 +3,7 @@ import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { truncatePages } from '@/services/api/pages';
 import type { Retention } from '@/services/api/queryClient';
 
-import type { Database } from './databases';
+import { clearCacheDatabase, type Database } from './databases';
 
 /** The limit on the JSON of "recent" queries, in characters. All of it is parsed at start-up. */
 export const MAX_RECENT_JSON_LENGTH = 2_000_000;
@@ -73,8 +73,8 @@ export class QueryPersister {
     clearTimeout(this.writeTimer);
   }
 
-  async deleteAllQueries(): Promise<void> {
-    await this.database.runStatement('DELETE FROM queries');
+  deleteAllQueries(): Promise<void> {
+    return clearCacheDatabase(this.database);
   }
 
   private buildChangedRow({ queryHash, meta, state }: Query): StoredQuery | null {

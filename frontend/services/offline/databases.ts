@@ -72,7 +72,8 @@ export function openCacheDatabase(): Promise<Database> {
   return openDatabase('cache.db', CACHE_MIGRATIONS);
 }
 
-export async function clearCacheDatabase(): Promise<void> {
-  const database = await openCacheDatabase();
+/** Pass `openedDatabase` if there is one, so that its queued writes cannot follow the delete. */
+export async function clearCacheDatabase(openedDatabase?: Database): Promise<void> {
+  const database = openedDatabase ?? (await openCacheDatabase());
   await database.runStatement('DELETE FROM queries');
 }
