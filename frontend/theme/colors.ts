@@ -3,7 +3,6 @@ const sharedColors = {
   onAccent: '#06110d',
   accentTint: '#10b98125',
   accentHighlight: '#ffffff59',
-  warningTint: '#f59e0b25',
   errorTint: '#f8717120',
   controlThumb: '#ffffff',
   switchTrack: '#0d9568',
@@ -26,6 +25,8 @@ export const darkColors = {
   chart: '#10b981',
   favorite: '#fb7185',
   warning: '#f59e0b',
+  // Opaque, because translucent amber turns khaki on the green card of the viewer's log.
+  warningTint: '#33260f',
   error: '#f87171',
 };
 
@@ -47,6 +48,7 @@ export const lightColors: Colors = {
   chart: '#0d9568',
   favorite: '#e11d48',
   warning: '#92400e',
+  warningTint: '#fdecc8',
   error: '#b91c1c',
 };
 

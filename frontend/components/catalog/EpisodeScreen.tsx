@@ -4,6 +4,7 @@ import { ReviewRow } from '@/components/logs/ReviewRow';
 import { Screen } from '@/components/shell/Screen';
 import { ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { Column } from '@/components/ui/Layout';
+import { ScrollArea } from '@/components/ui/List';
 import { LoadFailure, LoadFailureNotice, OfflineNotice } from '@/components/ui/LoadFailure';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';
@@ -32,7 +33,9 @@ export function EpisodeScreen({ episodeId }: { episodeId: number }) {
   if (query.data) return <LoadedEpisodeScreen episode={query.data} loadState={query} />;
   return (
     <Screen>
-      {query.error ? <LoadFailure state={query} isCatalog /> : <EpisodeHeaderPlaceholder />}
+      <ScrollArea>
+        {query.error ? <LoadFailure state={query} isCatalog /> : <EpisodeHeaderPlaceholder />}
+      </ScrollArea>
     </Screen>
   );
 }

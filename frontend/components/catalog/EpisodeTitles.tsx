@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
 import { Column, Row } from '@/components/ui/Layout';
@@ -9,10 +10,13 @@ import type { EpisodeListItem } from '@/services/api/generated';
 export function EpisodeTitles({
   episode,
   caption = '',
+  excerpt = '',
   children,
 }: {
   episode: EpisodeListItem;
   caption?: string;
+  /** A user's text, shown after `caption` on the same line. */
+  excerpt?: string;
   children?: ReactNode;
 }) {
   return (
@@ -23,11 +27,19 @@ export function EpisodeTitles({
       <Text variant="bodyStrong" numberOfLines={2}>
         {episode.title}
       </Text>
-      {caption !== '' && (
-        <Text variant="caption" color="textTertiary" numberOfLines={1}>
-          {caption}
-        </Text>
-      )}
+      {/* As one text, a right-to-left excerpt would take the caption's direction and lose its start. */}
+      <Row gap="xs">
+        {caption !== '' && (
+          <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.caption}>
+            {excerpt === '' ? caption : `${caption} ·`}
+          </Text>
+        )}
+        {excerpt !== '' && (
+          <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.excerpt}>
+            {excerpt}
+          </Text>
+        )}
+      </Row>
       {children}
     </Column>
   );
@@ -41,3 +53,5 @@ export function EpisodeHeading({ episode }: { episode: EpisodeListItem }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ caption: { flexShrink: 1 }, excerpt: { flex: 1 } });

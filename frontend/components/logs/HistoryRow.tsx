@@ -33,12 +33,8 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
   const badge = isOwn ? unsentBadge : null;
   const serverEntry = 'user' in entry ? entry : null;
   const likeCount = serverEntry?.like_count ?? 0;
-  const excerpt =
-    isOwn &&
-    joinDetails(
-      likeCount > 0 && formatQuantity(likeCount, 'like'),
-      entry.review?.replace(/\s+/g, ' '),
-    );
+  const likes = isOwn && likeCount > 0 && formatQuantity(likeCount, 'like');
+  const excerpt = isOwn ? entry.review?.replace(/\s+/g, ' ') : undefined;
 
   return (
     <ListRow
@@ -48,6 +44,7 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
         day,
         describeLogMarks(entry),
         badge?.title,
+        likes,
         excerpt,
       )}
       onPress={() => openEpisode(episode)}
@@ -68,7 +65,11 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
         </Column>
       )}
       <Artwork subject={episode} size={hasDayColumn ? 'compact' : 'row'} />
-      <EpisodeTitles episode={episode} caption={joinDetails(!hasDayColumn && day, excerpt)}>
+      <EpisodeTitles
+        episode={episode}
+        caption={joinDetails(!hasDayColumn && day, likes)}
+        excerpt={excerpt}
+      >
         {/* Beside the viewer's log button, another person's rating would read as the viewer's. */}
         {!isOwn && (
           <Row style={styles.marks}>

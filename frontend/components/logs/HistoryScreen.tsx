@@ -63,30 +63,34 @@ export function HistoryScreen({ userId }: { userId: string }) {
           onPress={toggleSearch}
         />
       }
+      pinned={
+        <>
+          {isSearchOpen && (
+            <Column gutter>
+              <SearchField
+                placeholder="Titles and reviews"
+                value={search.text}
+                onChangeText={search.setText}
+                autoFocus
+              />
+            </Column>
+          )}
+          {!isHistoryEmpty && (
+            <Row style={styles.filters}>
+              <ChipGroup label="Year" options={yearOptions} value={year} onChange={setYear} />
+              <Chip
+                icon={ArrowDownWideNarrowIcon}
+                title={isSortedByDate ? 'Date' : 'Rating'}
+                label={`Sorted by ${sort}`}
+                accessibilityHint="Changes the order"
+                onPress={() => setSort(isSortedByDate ? 'rating' : 'date')}
+                style={styles.sort}
+              />
+            </Row>
+          )}
+        </>
+      }
     >
-      {isSearchOpen && (
-        <Column gutter style={styles.search}>
-          <SearchField
-            placeholder="Titles and reviews"
-            value={search.text}
-            onChangeText={search.setText}
-            autoFocus
-          />
-        </Column>
-      )}
-      {!isHistoryEmpty && (
-        <Row style={styles.filters}>
-          <ChipGroup label="Year" options={yearOptions} value={year} onChange={setYear} />
-          <Chip
-            icon={ArrowDownWideNarrowIcon}
-            title={isSortedByDate ? 'Date' : 'Rating'}
-            label={`Sorted by ${sort}`}
-            accessibilityHint="Changes the order"
-            onPress={() => setSort(isSortedByDate ? 'rating' : 'date')}
-            style={styles.sort}
-          />
-        </Row>
-      )}
       <PagedList
         // Another filter starts at the top.
         key={JSON.stringify(filter)}
@@ -124,7 +128,6 @@ export function HistoryScreen({ userId }: { userId: string }) {
 }
 
 const themedStyles = createThemedStyles((colors) => ({
-  search: { paddingBottom: spacing.sm },
   filters: { paddingRight: GUTTER },
   // The year chips scroll behind this edge.
   sort: { paddingLeft: spacing.sm, borderLeftWidth: 1, borderLeftColor: colors.divider },

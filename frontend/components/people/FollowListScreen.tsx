@@ -35,15 +35,19 @@ export function FollowListScreen({
   const profile = useProfile(userId).data;
   const users = useFollowList(userId, direction);
   return (
-    <Screen title={profile?.display_name ?? 'People'}>
-      <Column gutter>
-        <SegmentedControl
-          label="List"
-          options={DIRECTION_OPTIONS}
-          value={direction}
-          onChange={setDirection}
-        />
-      </Column>
+    <Screen
+      title={profile?.display_name ?? 'People'}
+      pinned={
+        <Column gutter>
+          <SegmentedControl
+            label="List"
+            options={DIRECTION_OPTIONS}
+            value={direction}
+            onChange={setDirection}
+          />
+        </Column>
+      }
+    >
       <PagedList
         key={direction}
         result={users}

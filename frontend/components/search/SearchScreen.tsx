@@ -53,16 +53,21 @@ export function SearchScreen() {
   }
 
   return (
-    <Screen title="Search" isTabRoot>
-      <Column gap="sm" gutter>
-        <SearchField placeholder="Podcasts or people" value={text} onChangeText={setText} />
-        <SegmentedControl
-          label="Search for"
-          options={SCOPE_OPTIONS}
-          value={scope}
-          onChange={setSearchScope}
-        />
-      </Column>
+    <Screen
+      title="Search"
+      isTabRoot
+      pinned={
+        <Column gap="sm" gutter>
+          <SearchField placeholder="Podcasts or people" value={text} onChangeText={setText} />
+          <SegmentedControl
+            label="Search for"
+            options={SCOPE_OPTIONS}
+            value={scope}
+            onChange={setSearchScope}
+          />
+        </Column>
+      }
+    >
       {renderContent()}
     </Screen>
   );

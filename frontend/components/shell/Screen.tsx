@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/hooks/useAppNavigation';
 import { ChevronLeftIcon } from '@/theme/icons';
-import { GUTTER, spacing } from '@/theme/metrics';
+import { GUTTER, spacing, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
 
 import { SyncBanner } from './SyncBanner';
@@ -18,11 +18,13 @@ type Props = {
   isTabRoot?: boolean;
   actions?: ReactNode;
   backdrop?: ReactNode;
+  /** Controls that stay above the scrolling content. */
+  pinned?: ReactNode;
   children: ReactNode;
 };
 
 /** The frame of every screen inside the tabs. */
-export function Screen({ title, isTabRoot, actions, backdrop, children }: Props) {
+export function Screen({ title, isTabRoot, actions, backdrop, pinned, children }: Props) {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   return (
@@ -50,6 +52,11 @@ export function Screen({ title, isTabRoot, actions, backdrop, children }: Props)
         {actions}
       </Row>
       <SyncBanner />
+      {pinned && (
+        <Column gap="sm" style={styles.pinned}>
+          {pinned}
+        </Column>
+      )}
       {children}
     </View>
   );
@@ -57,7 +64,8 @@ export function Screen({ title, isTabRoot, actions, backdrop, children }: Props)
 
 const themedStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  topBar: { minHeight: 52, paddingHorizontal: spacing.xs },
+  topBar: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.xs },
   tabRootBar: { paddingLeft: GUTTER },
   title: { marginRight: spacing.md },
+  pinned: { paddingTop: spacing.sm },
 }));

@@ -8,7 +8,6 @@ import { useOutboxEntries } from '@/hooks/account/useOutbox';
 import { isRefusal } from '@/services/offline/OutboxTable';
 import { useIsOffline } from '@/stores/connectivityStore';
 import { ChevronRightIcon, CloudOffIcon } from '@/theme/icons';
-import { spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
 import { formatQuantity } from '@/utils/format';
 
@@ -58,7 +57,6 @@ const themedStyles = createThemedStyles((colors) => ({
   banner: {
     minHeight: 30,
     justifyContent: 'center',
-    marginBottom: spacing.sm,
     backgroundColor: colors.raised,
   },
   shrinking: { flexShrink: 1 },

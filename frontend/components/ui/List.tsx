@@ -6,7 +6,7 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 import { spacing } from '@/theme/metrics';
 
 const SCROLL_PROPS = {
-  contentContainerStyle: { flexGrow: 1, paddingBottom: spacing.xl },
+  contentContainerStyle: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',
   // Lets a hardware keyboard scroll content that holds no control.

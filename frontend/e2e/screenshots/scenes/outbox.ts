@@ -50,17 +50,21 @@ export const OUTBOX_SCENES: Scenes = {
     await getButton(context.page, 'The Daily Detour').click();
     await context.page.getByRole('radio', { name: 'Oldest' }).click();
     await waitUntilLoaded(context.page);
+    await context.page.context().setOffline(true);
   },
   async 'my-profile-pending'(context) {
     await createPendingLog(context);
     await selectTab(context.page, 'Profile');
     await waitUntilLoaded(context.page);
+    await context.page.context().setOffline(true);
   },
   async 'history-pending'(context) {
     await createPendingLog(context);
     await selectTab(context.page, 'Profile');
     await getButton(context.page, 'History').click();
     await expect(getHeading(context.page, 'History')).toBeVisible();
+    await waitUntilLoaded(context.page);
+    await context.page.context().setOffline(true);
   },
 
   'unsent-empty': (context) => openScreen(context, '/unsent'),

@@ -6,6 +6,7 @@ import { ImportRun } from '@/components/imports/ImportRun';
 import { IMPORT_SOURCES } from '@/components/imports/importTexts';
 import { RemoveImportButton } from '@/components/imports/RemoveImportButton';
 import { Screen } from '@/components/shell/Screen';
+import { ScrollArea } from '@/components/ui/List';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { useImport } from '@/hooks/queries/imports';
@@ -17,7 +18,7 @@ export default function ImportRoute() {
   if (!detail)
     return (
       <Screen title="Import">
-        {query.error ? <LoadFailure state={query} /> : <RowsPlaceholder />}
+        <ScrollArea>{query.error ? <LoadFailure state={query} /> : <RowsPlaceholder />}</ScrollArea>
       </Screen>
     );
   return (
