@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { CatalogNotice } from '@/components/catalog/CatalogNotice';
 import { LoadFailureNotice } from '@/components/ui/LoadFailure';
-import { ProgressNote } from '@/components/ui/ProgressNote';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { ListResult } from '@/hooks/queries/queryHelpers';
 import { isOnlineFailure } from '@/services/api/errors';
@@ -24,13 +23,12 @@ export function ContentSection<TItem>({
   isCatalog,
   children,
 }: Props<TItem>) {
-  const { items, error, isCatalogUnavailable, isCatalogPending } = result;
+  const { items, error, isCatalogUnavailable } = result;
   const hasRefreshFailed = isOnlineFailure(error);
   if (items?.length === 0 && !isCatalogUnavailable && !hasRefreshFailed) return null;
   return (
     <View role="region" aria-label={title}>
       <SectionLabel title={title} />
-      {isCatalogPending && <ProgressNote message="Searching the full catalog…" />}
       {items && isCatalog && (
         <CatalogNotice state={result} isCatalogUnavailable={isCatalogUnavailable} />
       )}
