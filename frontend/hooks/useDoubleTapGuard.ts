@@ -35,10 +35,9 @@ export function useDoubleTapGuard(label: string, onPress: () => void) {
     onPressIn({ nativeEvent: { pageX, pageY, timestamp } }: GestureResponderEvent) {
       tapRef.current = { controlId, label, x: pageX, y: pageY, timestamp };
     },
-    onPress() {
-      // A screen reader presses without a touch.
-      const tap = tapRef.current;
-      tapRef.current = null;
+    onPress(event?: GestureResponderEvent) {
+      // TalkBack and a keyboard press without a touch, so tapRef is then left from an earlier one.
+      const tap = event?.nativeEvent.pageX === undefined ? null : tapRef.current;
       if (!tap || acceptTap(tap)) onPress();
     },
   };

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setSession } from '@/stores/sessionStore';
 
-import { advanceTime, launchApp, storeSession } from '../support/app';
+import { advanceTime, launchApp, pressButton, storeSession } from '../support/app';
 import { buildEpisode } from '../support/builders';
 import { getRequests, setResponse } from '../support/network';
 
 const MAX_RETRY_DELAY_MS = 60_000;
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 async function signInAsOtherUser() {
   await act(async () => setSession({ token: 'other-token', userId: 'user-2', hasProfile: true }));
@@ -25,8 +21,8 @@ beforeEach(async () => {
 });
 
 it('does not send a saved log as the next account', async () => {
-  pressButton('Log');
-  pressButton('Save');
+  await pressButton('Log');
+  await pressButton('Save');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
 
   await signInAsOtherUser();
@@ -36,8 +32,8 @@ it('does not send a saved log as the next account', async () => {
 
 it('does not send the second tap on a toggle as the next account', async () => {
   setResponse('PUT /listen-later/1', { body: {} });
-  pressButton('Add to Listen later');
-  pressButton('Remove from Listen later');
+  await pressButton('Add to Listen later');
+  await pressButton('Remove from Listen later');
 
   await signInAsOtherUser();
 

@@ -37,6 +37,16 @@ describe('Discard', () => {
 
     expect(screen.getByRole('heading', { name: 'Activity' })).toBeOnTheScreen();
   });
+
+  it('removes the import from a screen that was opened again meanwhile', async () => {
+    await pressButton('Back');
+    act(() => router.navigate('/imports/import-1'));
+    setResponse('GET /imports/import-1', { status: 404, body: { code: 'not_found' } });
+
+    await advanceTime(2 * DELAY_MS);
+
+    expect(screen.getByRole('heading', { name: 'Not available' })).toBeOnTheScreen();
+  });
 });
 
 it('does not retry a rate-limited step as the next account', async () => {

@@ -2,7 +2,7 @@
 // axios looks for XMLHttpRequest when it loads, so import this file before it.
 import { DeviceEventEmitter } from 'react-native';
 
-type Request = { route: string; headers: Record<string, string>; body: unknown };
+type Request = { route: string; query: string; headers: Record<string, string>; body: unknown };
 type Response = { status?: number; headers?: object; body: object; delayMs?: number } | 'never';
 
 const { Networking } = jest.requireActual('react-native');
@@ -14,12 +14,18 @@ Object.assign(globalThis, {
 });
 
 const responsesByRoute = new Map<string, Response>();
+let defaultResponse: Response | undefined;
 let requests: Request[] = [];
 let lastRequestId = 0;
 
 /** `route` is a method and a path, such as "GET /feed". Other routes get a network error. */
 export function setResponse(route: string, response: Response): void {
   responsesByRoute.set(route, response);
+}
+
+/** A network error on a route without a response would put the app offline. */
+export function stallOtherRoutes(): void {
+  defaultResponse = 'never';
 }
 
 export function getRequests(route: string): Request[] {
@@ -50,13 +56,19 @@ Networking.sendRequest = (
 ) => {
   const route = `${method} ${new URL(url).pathname}`;
   const requestId = ++lastRequestId;
-  requests.push({ route, headers, body: typeof body === 'string' ? JSON.parse(body) : body });
+  requests.push({
+    route,
+    query: new URL(url).search,
+    headers,
+    body: typeof body === 'string' ? JSON.parse(body) : body,
+  });
   onCreated(requestId);
-  const response = responsesByRoute.get(route);
+  const response = responsesByRoute.get(route) ?? defaultResponse;
   setTimeout(() => emitResponse(requestId, response), response === 'never' ? 0 : response?.delayMs);
 };
 
 beforeEach(() => {
   responsesByRoute.clear();
+  defaultResponse = undefined;
   requests = [];
 });

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { MAX_RATING, MIN_RATING } from '@/services/api/limits';
 
-import { getButton } from './locators';
+import { getButton, OFF_CENTER } from './locators';
 
 const DRAG_STEP_COUNT = 40;
 
@@ -44,6 +44,6 @@ export async function collectSliderValues(page: Page): Promise<(string | null)[]
 }
 
 export async function submitLogEditor(page: Page): Promise<void> {
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').click(OFF_CENTER);
   await expect(getRatingSlider(page)).toBeHidden();
 }

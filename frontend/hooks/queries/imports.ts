@@ -151,6 +151,9 @@ export function useImportRemoval({ id, status }: ImportDetail) {
     mutationFn: () => undoImport({ path: { import_id: id }, timeout: STEP_TIMEOUT_MS }),
     onSuccess({ data: { removed_count, kept_count } }) {
       invalidateOtherQueries(queryClient, id);
+      // A screen of this import that stays open must not show it any more.
+      if (!navigation.isFocused())
+        void queryClient.resetQueries({ queryKey: createImportQuery(id).queryKey });
       if (status === 'preview') return;
       showToast(
         'success',
@@ -167,7 +170,6 @@ export function useImportRemoval({ id, status }: ImportDetail) {
   // The request can end after the user has left, and must not close the screen that is open then.
   function closeImport() {
     if (navigation.isFocused()) goBack();
-    else void queryClient.resetQueries({ queryKey: createImportQuery(id).queryKey });
   }
 
   async function removeImport() {

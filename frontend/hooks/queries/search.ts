@@ -27,7 +27,7 @@ function useCatalogSearch<TItem>(
   q: string,
   sendSearch: SendSearch<TItem>,
 ): ListResult<TItem> {
-  const [slowQuery, setSlowQuery] = useState<string | null>(null);
+  const [isSlow, setIsSlow] = useState(false);
   const result = useListQuery(
     createQuery(['search', resource, q], 'none', (signal) => sendSearch({ query: { q }, signal })),
   );
@@ -36,13 +36,16 @@ function useCatalogSearch<TItem>(
     ...createQuery(['search', resource, q, 'cached'], 'none', (signal) =>
       sendSearch({ query: { q, cached_only: true }, signal }),
     ),
-    enabled: isWaiting && slowQuery === q,
+    enabled: isWaiting && isSlow,
   });
 
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setTimeout(() => setSlowQuery(q), CACHED_MATCHES_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timer = setTimeout(() => setIsSlow(true), CACHED_MATCHES_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
   }, [isWaiting, q]);
 
   if (result.items || !cached.items?.length) return result;

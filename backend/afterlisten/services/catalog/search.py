@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Iterable, Sequence
-from typing import TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -19,7 +18,7 @@ from sqlalchemy import (
     select,
 )
 
-from afterlisten.db.database import Database
+from afterlisten.db.database import ColumnTs, Database
 from afterlisten.db.functions import escape_search_query, normalize_search_text
 from afterlisten.db.models.catalog import Episode, Podcast
 from afterlisten.errors import CatalogUnavailableError
@@ -28,8 +27,6 @@ from afterlisten.schemas.episodes import EpisodeListItem
 from afterlisten.schemas.podcasts import PodcastListItem
 from afterlisten.services.catalog.service import EPISODE_SEARCH_LIMIT, PODCAST_SEARCH_LIMIT, Catalog
 from afterlisten.services.projections import Expression, select_episode_list_item
-
-ColumnTs = TypeVarTuple("ColumnTs")
 
 MAX_CANDIDATE_COUNT = 500
 TRIGRAM = re.compile(r"[^\W_]{3}")

@@ -10,8 +10,9 @@ let timestamp = 0;
 function tapButton(name: string, { delayMs = 100, pageY = 800 } = {}) {
   timestamp += delayMs;
   const button = screen.getByRole('button', { name });
-  fireEvent(button, 'pressIn', { nativeEvent: { pageX: 200, pageY, timestamp } });
-  fireEvent.press(button);
+  const event = { nativeEvent: { pageX: 200, pageY, timestamp } };
+  fireEvent(button, 'pressIn', event);
+  fireEvent.press(button, event);
 }
 
 function Buttons({ saveLabel = 'Save' }) {
@@ -65,7 +66,7 @@ it('accepts an immediate tap at another position', () => {
 it('accepts a screen reader’s press after an ignored tap', () => {
   tapButton('Search');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Search' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Search' }), { nativeEvent: {} });
 
   expect(onSearch).toHaveBeenCalledTimes(1);
 });
