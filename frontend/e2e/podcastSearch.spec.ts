@@ -56,13 +56,14 @@ test('cached matches show until a slow catalog answers', async ({ page, user }) 
   const heldRoutes: Route[] = [];
   await page.route('**/catalog/search?q=carrier', (route) => heldRoutes.push(route));
   await launchApp(page, user, '/search');
+  const podcasts = getRegion(page, 'Podcasts');
 
   await page.getByRole('searchbox').fill('carrier');
 
-  await expect(getRow(getRegion(page, 'Podcasts'), 'Carrier Wave')).toBeVisible();
-  await expect(getText(page, 'Searching the full catalog…')).toBeVisible();
+  await expect(getRow(podcasts, 'Carrier Wave')).toBeVisible();
+  await expect(getText(podcasts, 'Still searching…')).toBeVisible();
   for (const route of heldRoutes) await route.continue();
-  await expect(getText(page, 'Searching the full catalog…')).toBeHidden();
+  await expect(getText(podcasts, 'Still searching…')).toBeHidden();
 });
 
 test('a search shows "Nothing found" only once the catalog has answered', async ({

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Artwork } from '@/components/ui/Artwork';
 import { RatingBadge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
@@ -5,6 +7,7 @@ import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import type { PodcastData } from '@/hooks/queries/podcasts';
 import type { PodcastSummary } from '@/services/api/generated';
+import { spacing } from '@/theme/metrics';
 import { formatQuantity, formatNumber, formatRating } from '@/utils/format';
 
 import { Description } from './Description';
@@ -29,7 +32,7 @@ export function PodcastHeader({ podcast, summary, isLoading }: Props) {
             </Text>
           )}
           {summary && (
-            <Row gap="sm" wrap>
+            <Row gap="sm" wrap style={styles.rating}>
               {summary.avg_rating !== null && <RatingBadge rating={summary.avg_rating} />}
               <Text variant="caption" color="textSecondary">
                 {summary.rating_count > 0
@@ -66,3 +69,5 @@ function ViewerProgress({ summary }: { summary: PodcastSummary }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ rating: { marginTop: spacing.xs } });

@@ -69,11 +69,11 @@ export function ImportResult({ detail }: { detail: ImportDetail }) {
 function UnmatchedItem({ row }: { row: UnmatchedRow }) {
   return (
     <ListItem style={styles.row}>
-      <Text variant="label" color="textTertiary" numberOfLines={1}>
-        {getPodcastTitle({ title: row.podcast_title })}
-      </Text>
       <Text variant="bodyStrong" numberOfLines={2} selectable>
         {row.episode_title || 'Untitled episode'}
+      </Text>
+      <Text variant="caption" color="textTertiary" numberOfLines={1}>
+        {getPodcastTitle({ title: row.podcast_title })}
       </Text>
       <Text variant="caption" color="warning">
         {joinDetails(

@@ -92,6 +92,6 @@ function PodcastProgressRow({ podcast, isActive }: { podcast: ImportPodcast; isA
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingBottom: spacing.sm },
+  summary: { paddingTop: spacing.sm },
   row: { paddingVertical: spacing.md },
 });

@@ -5,14 +5,14 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListItem } from '@/components/ui/ListRow';
-import { IconTile, MenuRow } from '@/components/ui/MenuRow';
+import { ICON_TILE_SHAPE, IconTile, MenuRow } from '@/components/ui/MenuRow';
 import { Meter } from '@/components/ui/Meter';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowGroup } from '@/components/ui/Panel';
 import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionLabel, SectionLabelPlaceholder } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useImports } from '@/hooks/queries/imports';
 import { useImportUpload } from '@/hooks/queries/importUpload';
@@ -34,7 +34,7 @@ export function ImportStartScreen() {
       <PagedList
         // The instructions do not depend on the list, so they show while it loads or has failed.
         result={{ ...imports, items: imports.items ?? [] }}
-        header={!imports.items && !imports.error && <RowsPlaceholder count={1} />}
+        header={!imports.items && !imports.error && <PastImportsPlaceholder />}
         empty={<ImportInstructions />}
         footer={
           <>
@@ -114,6 +114,16 @@ function PastImportRow({ summary }: { summary: ImportSummary }) {
         onPress={() => router.navigate(`/imports/${summary.id}`)}
       />
     </ListItem>
+  );
+}
+
+function PastImportsPlaceholder() {
+  return (
+    <>
+      <SectionLabelPlaceholder />
+      <RowsPlaceholder count={1} image={ICON_TILE_SHAPE} />
+      <SectionLabelPlaceholder />
+    </>
   );
 }
 

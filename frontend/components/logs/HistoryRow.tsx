@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { EpisodeTitles } from '@/components/catalog/EpisodeTitles';
-import { Artwork } from '@/components/ui/Artwork';
+import { Artwork, ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { PlaceholderBlock, RowsPlaceholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { HistoryEntry } from '@/services/logs/history';
@@ -17,6 +18,8 @@ import { LogButton } from './LogButton';
 import { describeLogMarks, LogMarks } from './LogMarks';
 import { ReviewBody } from './ReviewBody';
 import { useUnsentBadge } from './UnsentBadge';
+
+const DAY_COLUMN_WIDTH = 30;
 
 type Props = {
   entry: HistoryEntry;
@@ -82,4 +85,17 @@ export function HistoryRow({ entry, isOwn, hasDayColumn }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ marks: { marginTop: spacing.xs }, day: { minWidth: 30 } });
+export function HistoryRowsPlaceholder({ hasDayColumn }: Pick<Props, 'hasDayColumn'>) {
+  return (
+    <RowsPlaceholder
+      count={8}
+      image={hasDayColumn ? ARTWORK_SIZES.compact : ARTWORK_SIZES.row}
+      leading={hasDayColumn && <PlaceholderBlock width={DAY_COLUMN_WIDTH} height={spacing.xxl} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { marginTop: spacing.xs },
+  day: { minWidth: DAY_COLUMN_WIDTH },
+});

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 
 import { Screen } from '@/components/shell/Screen';
-import { ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { NothingFound } from '@/components/ui/NothingFound';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
-import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { SearchField } from '@/components/ui/SearchField';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionLabel, SectionLabelPlaceholder } from '@/components/ui/SectionLabel';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useFilteredHistory, useLogYears } from '@/hooks/queries/history';
 import { useProfile } from '@/hooks/queries/profiles';
@@ -21,7 +19,7 @@ import { GUTTER, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/theme';
 import { formatDate } from '@/utils/dates';
 
-import { HistoryRow } from './HistoryRow';
+import { HistoryRow, HistoryRowsPlaceholder } from './HistoryRow';
 import { NoLogsMessage } from './NoLogsMessage';
 
 function getMonthKey(entry: HistoryEntry | undefined): string | undefined {
@@ -45,6 +43,7 @@ export function HistoryScreen({ userId }: { userId: string }) {
     title: String(value ?? 'All'),
   }));
   const isSortedByDate = sort === 'date';
+  const hasDayColumn = isOwn && isSortedByDate;
   const isHistoryEmpty = history.items?.length === 0 && !filter.q && !year;
   const styles = useStyles(themedStyles);
 
@@ -106,7 +105,12 @@ export function HistoryScreen({ userId }: { userId: string }) {
             </Column>
           )
         }
-        placeholder={<RowsPlaceholder count={8} image={ARTWORK_SIZES.compact} />}
+        placeholder={
+          <>
+            {isSortedByDate && <SectionLabelPlaceholder />}
+            <HistoryRowsPlaceholder hasDayColumn={hasDayColumn} />
+          </>
+        }
         empty={
           isHistoryEmpty ? (
             <NoLogsMessage isOwn={isOwn} />
@@ -119,7 +123,7 @@ export function HistoryScreen({ userId }: { userId: string }) {
             {isSortedByDate && getMonthKey(item) !== getMonthKey(history.items?.[index - 1]) && (
               <SectionLabel title={formatDate(item.listened_on, 'MMMM yyyy')} />
             )}
-            <HistoryRow entry={item} isOwn={isOwn} hasDayColumn={isOwn && isSortedByDate} />
+            <HistoryRow entry={item} isOwn={isOwn} hasDayColumn={hasDayColumn} />
           </>
         )}
       />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, AVATAR_SIZES } from '@/components/ui/Avatar';
 import { Column } from '@/components/ui/Layout';
@@ -7,7 +8,7 @@ import { RowsPlaceholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { UserListItem, UserSummary } from '@/services/api/generated';
-import { radii } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 import { joinLabels } from '@/utils/format';
 
 import { FollowButton } from './FollowButton';
@@ -23,7 +24,7 @@ export function UserRow({ user, note, action }: Props) {
       action={action}
     >
       <Avatar user={user} size="medium" />
-      <Column fill>
+      <Column fill style={styles.names}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {user.display_name}
         </Text>
@@ -51,3 +52,5 @@ export function PeoplePlaceholder({ count }: { count?: number }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ names: { marginRight: spacing.sm } });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FollowButton } from '@/components/people/FollowButton';
 import { Avatar } from '@/components/ui/Avatar';
@@ -93,13 +93,15 @@ function OwnActions() {
         onPress={() => router.navigate('/listen-later')}
         style={styles.action}
       />
-      <IconButton
-        icon={LogOutIcon}
-        background="raised"
-        label="Sign out"
-        isAtEnd
-        onPress={signOut}
-      />
+      <View style={styles.signOut}>
+        <IconButton
+          icon={LogOutIcon}
+          background="raised"
+          label="Sign out"
+          isAtEnd
+          onPress={signOut}
+        />
+      </View>
     </>
   );
 }
@@ -120,5 +122,7 @@ const styles = StyleSheet.create({
   bio: { marginTop: spacing.sm },
   actions: { columnGap: spacing.sm },
   action: { flexGrow: 1 },
+  // The circle is inset in its touch target.
+  signOut: { marginLeft: -spacing.xs },
   placeholder: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
 });

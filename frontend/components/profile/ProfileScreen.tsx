@@ -7,6 +7,7 @@ import { AVATAR_SIZES } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollArea } from '@/components/ui/List';
 import { LoadFailure } from '@/components/ui/LoadFailure';
+import { PanelsPlaceholder } from '@/components/ui/PanelsPlaceholder';
 import { HeaderPlaceholder } from '@/components/ui/Placeholder';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -15,7 +16,7 @@ import { isFullProfile, useProfile } from '@/hooks/queries/profiles';
 import { getErrorKind } from '@/services/api/errors';
 import type { UserProfile } from '@/services/api/generated';
 import { BanIcon, HistoryIcon, SettingsIcon } from '@/theme/icons';
-import { radii } from '@/theme/metrics';
+import { radii, TOUCH_TARGET } from '@/theme/metrics';
 
 import { ProfileHeader, ProfileIdentity } from './ProfileHeader';
 import { ProfileTabs } from './ProfileTabs';
@@ -93,6 +94,7 @@ function ProfilePlaceholder() {
   return (
     <>
       <HeaderPlaceholder image={{ size: AVATAR_SIZES.large.diameter, radius: radii.full }} />
+      <PanelsPlaceholder heights={[TOUCH_TARGET]} />
       <EpisodeRowsPlaceholder />
     </>
   );

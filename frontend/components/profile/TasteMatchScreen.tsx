@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
 import { EpisodeTitles } from '@/components/catalog/EpisodeTitles';
 import { Screen } from '@/components/shell/Screen';
-import { Artwork } from '@/components/ui/Artwork';
+import { Artwork, ARTWORK_SIZES } from '@/components/ui/Artwork';
 import { Column } from '@/components/ui/Layout';
 import { ScrollArea } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +11,8 @@ import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Meter } from '@/components/ui/Meter';
 import { Panel } from '@/components/ui/Panel';
 import { PanelsPlaceholder } from '@/components/ui/PanelsPlaceholder';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { RowsPlaceholder } from '@/components/ui/Placeholder';
+import { SectionLabel, SectionLabelPlaceholder } from '@/components/ui/SectionLabel';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/queries/profiles';
@@ -25,7 +25,7 @@ import { SparklesIcon } from '@/theme/icons';
 import { GUTTER } from '@/theme/metrics';
 import { formatQuantity, formatRating, joinLabels } from '@/utils/format';
 
-const SCORE_PANEL_HEIGHT = 144;
+const SCORE_PANEL_HEIGHT = 164;
 
 export function TasteMatchScreen({ userId }: { userId: string }) {
   const query = useTasteMatch(userId);
@@ -36,10 +36,11 @@ export function TasteMatchScreen({ userId }: { userId: string }) {
       return query.error ? (
         <LoadFailure state={query} />
       ) : (
-        <Column gap="lg">
+        <>
           <PanelsPlaceholder heights={[SCORE_PANEL_HEIGHT]} />
-          <EpisodeRowsPlaceholder />
-        </Column>
+          <SectionLabelPlaceholder />
+          <RowsPlaceholder image={ARTWORK_SIZES.compact} />
+        </>
       );
     const { percent, shared_count, agreements, disagreements } = query.data;
     const overlap = `You and ${handle} have both rated ${formatQuantity(shared_count, 'episode')}.`;

@@ -23,12 +23,12 @@ export function ContentSection<TItem>({
   isCatalog,
   children,
 }: Props<TItem>) {
-  const { items, error, isCatalogUnavailable } = result;
+  const { items, error, isCatalogUnavailable, isCatalogPending } = result;
   const hasRefreshFailed = isOnlineFailure(error);
   if (items?.length === 0 && !isCatalogUnavailable && !hasRefreshFailed) return null;
   return (
     <View role="region" aria-label={title}>
-      <SectionLabel title={title} />
+      <SectionLabel title={title} note={isCatalogPending ? 'Still searching…' : undefined} />
       {items && isCatalog && (
         <CatalogNotice state={result} isCatalogUnavailable={isCatalogUnavailable} />
       )}

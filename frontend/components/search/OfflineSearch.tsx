@@ -1,11 +1,8 @@
-import { StyleSheet } from 'react-native';
-
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { StateMessage, type StateMessageProps } from '@/components/ui/StateMessage';
 import { useIsOffline } from '@/stores/connectivityStore';
 import { CloudOffIcon } from '@/theme/icons';
-import { spacing } from '@/theme/metrics';
 
 const OFFLINE_TITLE = 'Search needs a connection';
 
@@ -17,10 +14,8 @@ export function OfflineSearchMessage(props: Pick<StateMessageProps, 'description
 export function OfflineSearchNotice() {
   if (!useIsOffline()) return null;
   return (
-    <Column gutter style={styles.notice}>
+    <Column gutter>
       <Notice icon={CloudOffIcon} tone="neutral" message={OFFLINE_TITLE} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ notice: { paddingTop: spacing.sm } });

@@ -1,7 +1,7 @@
 import { EpisodeRow, EpisodeRowsPlaceholder } from '@/components/catalog/EpisodeRow';
 import { PodcastRow } from '@/components/catalog/PodcastRow';
 import { ScrollArea } from '@/components/ui/List';
-import { LoadFailure } from '@/components/ui/LoadFailure';
+import { createRetryAction, LoadFailure } from '@/components/ui/LoadFailure';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { StateMessage } from '@/components/ui/StateMessage';
 import {
@@ -43,7 +43,10 @@ export function PodcastDiscovery() {
     return (
       <ScrollArea>
         {isOffline ? (
-          <OfflineSearchMessage description="Nothing is saved on this phone yet." />
+          <OfflineSearchMessage
+            description="Nothing is saved on this phone yet."
+            action={createRetryAction(loadState)}
+          />
         ) : (
           <LoadFailure state={loadState} />
         )}

@@ -4,7 +4,6 @@ import { PodcastRow } from '@/components/catalog/PodcastRow';
 import { ScrollArea } from '@/components/ui/List';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { NothingFound } from '@/components/ui/NothingFound';
-import { ProgressNote } from '@/components/ui/ProgressNote';
 import { combineLoadStates, type ListResult } from '@/hooks/queries/queryHelpers';
 import { useEpisodeSearch, usePodcastSearch } from '@/hooks/queries/search';
 
@@ -45,9 +44,6 @@ export function PodcastResults({ query }: { query: string }) {
   }
   return (
     <ScrollArea>
-      {sections.some((section) => section.isCatalogPending) && (
-        <ProgressNote message="Searching the full catalog…" />
-      )}
       {haveBothFailed && (
         <CatalogNotice state={combineLoadStates(...sections)} isCatalogUnavailable />
       )}

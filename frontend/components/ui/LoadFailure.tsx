@@ -36,16 +36,20 @@ function getAppearance(kind: ErrorKind): { icon: IconComponent; tone: Tone } {
   return { icon: TriangleAlertIcon, tone: 'warning' };
 }
 
+export function createRetryAction({ refetch, isFetching }: LoadState) {
+  return { title: 'Retry', icon: RefreshCwIcon, busy: isFetching, onPress: () => refetch() };
+}
+
 /** Fills a screen or a list that has nothing to show because its request failed. */
 export function LoadFailure(props: Props) {
-  const { refetch, isFetching } = props.state;
   const kind = getFailureKind(props);
-  const retry = { title: 'Retry', icon: RefreshCwIcon, busy: isFetching, onPress: () => refetch() };
   return (
     <StateMessage
       {...getAppearance(kind)}
       {...ERROR_DESCRIPTIONS[kind]}
-      action={kind === 'notFound' ? { title: 'Go back', onPress: goBack } : retry}
+      action={
+        kind === 'notFound' ? { title: 'Go back', onPress: goBack } : createRetryAction(props.state)
+      }
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChevronRightIcon, type IconComponent } from '@/theme/icons';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 import { joinLabels } from '@/utils/format';
 
@@ -26,6 +26,8 @@ type Props = MenuItem & {
   trailing?: ReactNode;
   busy?: boolean;
 };
+
+export const ICON_TILE_SHAPE = { size: iconSizes.md + 2 * spacing.sm, radius: radii.md };
 
 const CHEVRON = <Icon icon={ChevronRightIcon} size="md" color="textTertiary" />;
 
@@ -75,5 +77,5 @@ export function IconTile({ icon, destructive }: Pick<MenuItem, 'icon' | 'destruc
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  tile: { padding: spacing.sm, borderRadius: radii.md },
+  tile: { padding: spacing.sm, borderRadius: ICON_TILE_SHAPE.radius },
 });

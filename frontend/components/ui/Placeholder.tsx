@@ -45,9 +45,12 @@ export function PlaceholderBlock({
 
 type ImageShape = { size: number; radius: number };
 
-function TitlePlaceholder({ image }: { image?: ImageShape }) {
+type RowShape = { image?: ImageShape; leading?: ReactNode };
+
+function TitlePlaceholder({ image, leading }: RowShape) {
   return (
     <Row gap="md">
+      {leading}
       {image && <PlaceholderBlock width={image.size} height={image.size} radius={image.radius} />}
       <Column fill gap="sm">
         <PlaceholderBlock width="75%" height={spacing.lg} />
@@ -57,11 +60,11 @@ function TitlePlaceholder({ image }: { image?: ImageShape }) {
   );
 }
 
-export function RowsPlaceholder({ count = 6, image }: { count?: number; image?: ImageShape }) {
+export function RowsPlaceholder({ count = 6, ...shape }: RowShape & { count?: number }) {
   return (
     <Placeholder count={count}>
       <ListItem style={styles.row}>
-        <TitlePlaceholder image={image} />
+        <TitlePlaceholder {...shape} />
       </ListItem>
     </Placeholder>
   );

@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-// Below a header on a shorter screen, the icon's circle would push the text out of view.
+// Below a header on a shorter screen, the full-size circle would push the text out of view.
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 600;
 
 export type StateMessageProps = {
@@ -33,13 +33,15 @@ export function StateMessage({
   const { background, foreground } = TONES[tone];
   const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <Column
-      align="center"
-      gap={isCompact ? 'sm' : 'lg'}
-      style={[styles.container, isCompact && styles.compact]}
-    >
-      <View style={!isCompact && [styles.circle, { backgroundColor: colors[background] }]}>
-        <Icon icon={icon} size="xl" color={foreground} />
+    <Column align="center" gap="lg" style={[styles.container, isCompact && styles.compact]}>
+      <View
+        style={[
+          styles.circle,
+          isCompact && styles.compactCircle,
+          { backgroundColor: colors[background] },
+        ]}
+      >
+        <Icon icon={icon} size={isCompact ? 'lg' : 'xl'} color={foreground} />
       </View>
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="heading" centered>
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactCircle: { width: 48, height: 48 },
   text: { width: '100%', maxWidth: 320 },
 });

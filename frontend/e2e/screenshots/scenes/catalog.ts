@@ -70,7 +70,7 @@ export const CATALOG_SCENES: Scenes = {
   async 'search-results-slow-catalog'(context) {
     await context.page.route(/\/catalog\/search(\/episodes)?\?q=history$/, () => {});
     await enterQuery(context, 'history');
-    await expect(getText(context.page, 'Searching the full catalog…')).toBeVisible();
+    await expect(getText(context.page, 'Still searching…').first()).toBeVisible();
   },
   async 'search-results-catalog-unavailable'(context) {
     await overrideFields(context, { catalog_unavailable: true }, '/catalog/search?*');
