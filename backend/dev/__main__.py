@@ -2,8 +2,10 @@
 
 import argparse
 import asyncio
+import os
 import signal
 import sys
+import threading
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from uuid import uuid4
@@ -16,8 +18,6 @@ from dev import databases
 from dev.app import create_catalog_transport, create_dev_app
 from dev.seed import seed_empty_database
 from dev.settings import DevSettings
-
-STOP_SIGNALS = [signal.SIGINT, signal.SIGTERM]
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -66,9 +66,8 @@ def provide_database(*, is_temporary: bool) -> Iterator[str]:
         yield database_url
     finally:
         if is_temporary:
-            # A parent process often forwards a signal that the terminal has already sent.
-            for stop_signal in STOP_SIGNALS:
-                signal.signal(stop_signal, signal.SIG_IGN)
+            # A parent process can repeat the signal, which must not interrupt the drop.
+            signal.signal(signal.SIGTERM, signal.SIG_IGN)
             asyncio.run(databases.drop_database(database_url))
 
 
@@ -87,11 +86,25 @@ def run_dev_server(arguments: argparse.Namespace, database_url: str) -> None:
     run_server(create_dev_app(settings, catalog_transport), settings)
 
 
+def convert_sigint_to_sigterm() -> None:
+    """Turn the first SIGINT into a SIGTERM, and ignore the others.
+
+    npm forwards the terminal's Ctrl-C, and uvicorn aborts with a traceback on a second SIGINT.
+    """
+
+    def wait_for_sigint() -> None:
+        signal.sigwait([signal.SIGINT])
+        os.kill(os.getpid(), signal.SIGTERM)
+
+    signal.pthread_sigmask(signal.SIG_BLOCK, [signal.SIGINT])
+    threading.Thread(target=wait_for_sigint, daemon=True).start()
+
+
 def main() -> None:
     arguments = parse_arguments()
-    # Both signals raise KeyboardInterrupt, so that a temporary database is dropped.
-    for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, signal.default_int_handler)
+    convert_sigint_to_sigterm()
+    # SIGTERM raises KeyboardInterrupt, so that a temporary database is dropped.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with (
         suppress(KeyboardInterrupt),
         provide_database(is_temporary=arguments.temporary_database) as database_url,

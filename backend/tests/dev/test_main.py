@@ -29,6 +29,17 @@ async def test_signal_drops_the_temporary_database(database_url, owner_connectio
     assert database_name not in (await owner_connection.scalars(SELECT_DATABASE_NAMES)).all()
 
 
+async def test_repeated_sigint_stops_the_server_without_a_traceback(database_url):
+    async with run_dev_server(DATABASE_URL=database_url) as process:
+        await wait_for_address(process)
+        process.send_signal(signal.SIGINT)
+        await process.stderr.readuntil(b"Shutting down")
+        process.send_signal(signal.SIGINT)
+        _, error_output = await process.communicate()
+
+    assert "Traceback" not in error_output.decode()
+
+
 async def test_unreachable_postgresql_is_explained_in_one_line(tmp_path):
     async with run_dev_server(DATABASE_URL=f"postgresql:///afterlisten?host={tmp_path}") as process:
         _, error_output = await process.communicate()
